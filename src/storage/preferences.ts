@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { preferencesSchema, type Preferences } from '../domain/preferences';
+import { jsonColumnSchema } from './jsonColumn';
+import { selectRows, type StorageContext } from './sql';
+
+// One row for each preference, so that an invalid value costs only that preference.
+const rowSchema = z
+  .object({ name: z.string(), value: jsonColumnSchema })
+  .transform((row): unknown => ({ [row.name]: row.value }))
+  .pipe(preferencesSchema.partial());
+
+/** The preferences that the family has changed. */
+export function loadPreferences(context: StorageContext): Partial<Preferences> {
+  return Object.assign({}, ...selectRows(context, rowSchema, 'SELECT * FROM preferences'));
+}
+
+export function savePreferences({ database }: StorageContext, changes: Partial<Preferences>): void {
+  for (const [name, value] of Object.entries(changes)) {
+    database.execute('INSERT OR REPLACE INTO preferences (name, value) VALUES (?, ?)', [
+      name,
+      JSON.stringify(value),
+    ]);
+  }
+}
