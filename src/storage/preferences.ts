@@ -22,3 +22,15 @@ export function savePreferences({ database }: StorageContext, changes: Partial<P
     ]);
   }
 }
+
+/** Restores the default of the preference `name` if its stored value is `value`. */
+export function resetPreferenceIfEqual<Name extends keyof Preferences>(
+  { database }: StorageContext,
+  name: Name,
+  value: Preferences[Name],
+): void {
+  database.execute('DELETE FROM preferences WHERE name = ? AND value = ?', [
+    name,
+    JSON.stringify(value),
+  ]);
+}
