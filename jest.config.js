@@ -8,5 +8,6 @@ module.exports = {
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/browser/'],
   transform: { '\\.(webp|mp3)$': '<rootDir>/test/assetTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
+  setupFiles: ['<rootDir>/test/setup.js'],
   testTimeout: 30_000,
 };

@@ -1,0 +1,60 @@
+import type { Browser, Page } from 'playwright-core';
+import initSqlJs from 'sql.js';
+import { SAVED_DEVICE_KEY, type SavedDevice } from '../../dev/preview/savedDevice';
+import { START_POSITION } from '../../dev/standIns/fakePlaceService';
+import { createSqlJsDatabase } from '../../dev/standIns/sqlJsDatabase';
+import { consoleLogger } from '../../src/adapters/logger';
+import { systemRandom } from '../../src/adapters/random';
+import { systemClock } from '../../src/adapters/systemClock';
+import { migrateDatabase } from '../../src/storage/migrations';
+import type { StorageContext } from '../../src/storage/sql';
+
+export type Seed = (context: StorageContext) => void;
+
+export interface OpenedApp {
+  page: Page;
+  /** Console errors and uncaught exceptions so far. */
+  errors: string[];
+}
+
+/**
+ * Opens `url` with its own empty storage, in which `seed` can store data first.
+ * In `app.html`, `page.evaluate` reaches the stand-ins through `window.simulator`.
+ */
+export async function openApp(
+  browser: Browser,
+  url: string,
+  options: { seed?: Seed; viewport?: { width: number; height: number }; pixelRatio?: number } = {},
+): Promise<OpenedApp> {
+  const { seed, viewport = { width: 390, height: 844 }, pixelRatio } = options;
+  const localStorage = seed ? [{ name: SAVED_DEVICE_KEY, value: await seedDevice(seed) }] : [];
+  const page = await browser.newPage({
+    viewport,
+    deviceScaleFactor: pixelRatio,
+    storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
+  });
+
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error') errors.push(message.text());
+  });
+  await page.goto(url);
+  return { page, errors };
+}
+
+async function seedDevice(seed: Seed): Promise<string> {
+  const connection = new (await initSqlJs()).Database();
+  const database = createSqlJsDatabase(connection);
+  migrateDatabase(database);
+  seed({ database, clock: systemClock, random: systemRandom, logger: consoleLogger });
+
+  const savedDevice: SavedDevice = {
+    databaseBase64: Buffer.from(connection.export()).toString('base64'),
+    clockOffsetMs: 0,
+    position: START_POSITION,
+    locationPermission: 'undetermined',
+  };
+  connection.close();
+  return JSON.stringify(savedDevice);
+}
