@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useObservable, useRuntime } from '../appContext';
+import { colors, radii, spacing } from '../theme';
+import { useLayout } from './useLayout';
+
+interface DialogProps {
+  /** Called for Android's back button and a screen reader's escape gesture. */
+  onDismiss: () => void;
+  /** Usually a `StateMessage` and buttons. */
+  children: ReactNode;
+}
+
+/** A parent's dialog, shown while it is mounted. It hides while the parent gate is showing. */
+export function Dialog({ onDismiss, children }: DialogProps): ReactElement {
+  const hasPass = useObservable(useRuntime().parentPass);
+  const { insets } = useLayout();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={hasPass}
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ marginTop: insets.top }}
+          contentContainerStyle={[
+            styles.scrollContent,
+            { paddingBottom: insets.bottom + spacing.l },
+          ]}
+        >
+          <View onAccessibilityEscape={onDismiss} style={styles.card}>
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrollContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.l,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 440,
+    gap: spacing.m,
+    padding: spacing.margin,
+    borderRadius: radii.board,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ImageRequireSource } from 'react-native';
+import hills from '../../assets/images/scenery/header.webp';
+import { colors } from '../theme';
+import { PageCurve } from './PageCurve';
+import { Picture } from './Picture';
+import { SkyGradient } from './SkyGradient';
+import { useLayout } from './useLayout';
+
+const HILLS_WIDTH = 1400;
+const HILLS_HEIGHT = 120;
+/** How far the grass continues behind the screen's first panel. */
+const PANEL_OVERLAP = 40;
+
+/** A picture that stands on the first panel, with its size on an ordinary phone. */
+export interface HeroPicture {
+  source: ImageRequireSource;
+  width: number;
+  height: number;
+  /** How far its bottom reaches over the panel's top edge. */
+  overhang?: number;
+}
+
+/** The hills under a parent screen's title. With `hero`, the next element overlaps the grass. */
+export function HeaderScenery({ hero }: { hero?: HeroPicture[] }): ReactElement {
+  const { width, height, isShort, isTablet } = useLayout();
+
+  if (!hero || isShort) {
+    const hillsHeight = Math.max(64, (width / HILLS_WIDTH) * HILLS_HEIGHT);
+    return (
+      <View style={[styles.scenery, styles.low, { height: isShort ? 16 : hillsHeight }]}>
+        {!isShort && <SkyGradient />}
+        {!isShort && <Hills height={hillsHeight} />}
+        <PageCurve />
+      </View>
+    );
+  }
+
+  const phoneScale = height < 700 ? 0.7 : 1;
+  const scale = isTablet ? 1.3 : phoneScale;
+  const heroHeight =
+    Math.max(...hero.map((picture) => picture.height - (picture.overhang ?? 0))) * scale;
+  return (
+    <>
+      <View style={[styles.scenery, styles.tall, { height: heroHeight + PANEL_OVERLAP }]}>
+        <SkyGradient />
+        <Hills height={Math.max(heroHeight, (width / HILLS_WIDTH) * HILLS_HEIGHT)} />
+        <View style={styles.grass} />
+        <PageCurve />
+      </View>
+      <View style={[styles.hero, { height: heroHeight }]}>
+        {hero.map((picture, index) => (
+          <Picture
+            key={index}
+            source={picture.source}
+            width={picture.width * scale}
+            height={picture.height * scale}
+            style={{ marginBottom: -(picture.overhang ?? 0) * scale }}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function Hills({ height }: { height: number }): ReactElement {
+  return <Picture source={hills} width={(height / HILLS_HEIGHT) * HILLS_WIDTH} height={height} />;
+}
+
+const styles = StyleSheet.create({
+  scenery: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    backgroundColor: colors.sky,
+  },
+  low: { marginBottom: 8 },
+  tall: { marginBottom: -PANEL_OVERLAP },
+  grass: {
+    alignSelf: 'stretch',
+    height: PANEL_OVERLAP - 8,
+    marginTop: -1,
+    backgroundColor: colors.grass,
+  },
+  hero: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 20,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, sizes } from '../theme';
+
+export interface SurfaceAppearance {
+  color?: string;
+  edgeColor?: string;
+  edgeHeight?: number;
+  radius?: number;
+  /** The layout of the children. */
+  faceStyle?: StyleProp<ViewStyle>;
+}
+
+interface RaisedSurfaceProps extends SurfaceAppearance {
+  isPressed?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** A face above a solid lower edge, onto which it sinks while pressed. */
+export function RaisedSurface({
+  color = colors.surface,
+  edgeColor = colors.surfaceEdge,
+  edgeHeight = sizes.edge,
+  radius = radii.panel,
+  isPressed = false,
+  faceStyle,
+  style,
+  children,
+}: RaisedSurfaceProps): ReactElement {
+  return (
+    <View style={[{ paddingBottom: edgeHeight }, style]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { top: edgeHeight, backgroundColor: edgeColor, borderRadius: radius },
+        ]}
+      />
+      <View
+        style={[
+          { flexGrow: 1, backgroundColor: color, borderRadius: radius },
+          { transform: [{ translateY: isPressed ? edgeHeight : 0 }] },
+          faceStyle,
+        ]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}

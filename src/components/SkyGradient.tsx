@@ -1,0 +1,22 @@
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { colors } from '../theme';
+
+/** Fills its parent with the daytime sky. */
+export function SkyGradient(): ReactElement {
+  const gradientId = useId().replace(/\W/g, '');
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.sky} />
+            <Stop offset={0.75} stopColor={colors.horizon} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}

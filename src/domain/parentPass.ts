@@ -1,0 +1,34 @@
+import { createObservableValue, type ObservableValue } from './observableValue';
+
+/** Its value is true from a right answer at the parent gate until it is revoked. */
+export interface ParentPass extends ObservableValue<boolean> {
+  grantPass: () => void;
+  revokePass: () => void;
+  /** Revokes the pass, unless the cause is a dialog opened through `keepDuring`. */
+  handleBackground: () => void;
+  /** Android reports a system dialog or picker as the background, which must not end the pass. */
+  keepDuring: <Result>(openSystemDialog: () => Promise<Result>) => Promise<Result>;
+}
+
+export function createParentPass(): ParentPass {
+  const { getSnapshot, subscribe, setValue } = createObservableValue(false);
+  let openDialogCount = 0;
+
+  return {
+    getSnapshot,
+    subscribe,
+    grantPass: () => setValue(true),
+    revokePass: () => setValue(false),
+    handleBackground() {
+      if (openDialogCount === 0) setValue(false);
+    },
+    async keepDuring(openSystemDialog) {
+      openDialogCount += 1;
+      try {
+        return await openSystemDialog();
+      } finally {
+        openDialogCount -= 1;
+      }
+    },
+  };
+}
