@@ -24,7 +24,7 @@ const FILE_OPTIONS: AudioRecorderFileOptions = {
 const SAMPLE_OPTIONS = { sampleRate: 16_000, bufferLength: 1_600, channelCount: 1 };
 
 export function createVoiceRecorder(mediaFiles: DeviceMediaFiles): VoiceRecorder {
-  // The library advises one recorder for the whole app. It is created on first use.
+  // Created on first use, since most families never record.
   let sharedRecorder: AudioRecorder | undefined;
 
   async function startRecording(
@@ -81,10 +81,8 @@ export function createVoiceRecorder(mediaFiles: DeviceMediaFiles): VoiceRecorder
 async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
   recorder.clearOnAudioReady();
   recorder.clearOnError();
-  await Promise.all([
-    enterPlaybackSession(),
-    unlinkIfExists(`${CachesDirectoryPath}/${TEMPORARY_DIRECTORY_NAME}`),
-  ]);
+  enterPlaybackSession();
+  await unlinkIfExists(`${CachesDirectoryPath}/${TEMPORARY_DIRECTORY_NAME}`);
 }
 
 /** The recorder reports a failure in its return value and does not throw. */
