@@ -47,6 +47,8 @@ export interface TripController extends ObservableValue<TripView | null> {
   /** Where the app opens after this launch. */
   launchScreen: 'Home' | 'Journey' | 'Arrival';
   subscribeToNotifications: (listener: (notification: TripNotification) => void) => Unsubscribe;
+  /** The remaining time to the second, which the view omits to stay stable. 0 without a trip. */
+  getCurrentEtaSec: () => number;
   /** Finds the first estimate to `place`, reporting each stage, until unsubscribed. */
   planTrip: (place: Place, listener: (plan: TripPlan) => void) => Unsubscribe;
   /** Ends the open trip, if there is one, in the same transaction. */
