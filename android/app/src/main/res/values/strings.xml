@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">ChildTravelTime</string>
+    <string name="app_name" translatable="false">Child Travel Time</string>
 </resources>

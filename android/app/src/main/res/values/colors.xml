@@ -1,0 +1,4 @@
+<resources>
+    <color name="window_background">#FFF8EA</color>
+    <color name="accent">#2E66C4</color>
+</resources>
