@@ -34,6 +34,7 @@
         android:label="@string/app_name"
         android:configChanges="fontScale|keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
+        android:theme="@style/BootTheme"
         android:windowSoftInputMode="adjustResize"
         android:exported="true">
         <intent-filter>

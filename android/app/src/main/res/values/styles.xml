@@ -6,4 +6,9 @@
         <item name="android:windowLightStatusBar">true</item>
         <item name="colorAccent">@color/accent</item>
     </style>
+    <style name="BootTheme" parent="Theme.BootSplash">
+        <item name="bootSplashBackground">@color/bootsplash_background</item>
+        <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
+        <item name="postBootSplashTheme">@style/AppTheme</item>
+    </style>
 </resources>
