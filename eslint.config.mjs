@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { hermesApis } from './tools/lint/hermesApis.mjs';
 import { importDirections } from './tools/lint/importDirections.mjs';
 
 export default defineConfig(
@@ -31,4 +32,5 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   importDirections,
+  hermesApis,
 );

@@ -1,5 +1,8 @@
 import type { Clock } from '../services';
 
+// React Native installs this global but does not declare its type.
+declare const performance: { now: () => number };
+
 export const systemClock: Clock = {
   getWallTimeMs: () => Date.now(),
   getMonotonicTimeMs: () => performance.now(),

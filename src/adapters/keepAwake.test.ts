@@ -1,0 +1,15 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { keepAwake } from './keepAwake';
+
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
+test.each([
+  [true, activateKeepAwake],
+  [false, deactivateKeepAwake],
+])('passes isEnabled %p to the library', (isEnabled, expectedFunction) => {
+  keepAwake.setEnabled(isEnabled);
+  expect(expectedFunction).toHaveBeenCalledTimes(1);
+});

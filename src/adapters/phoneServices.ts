@@ -1,0 +1,54 @@
+// Hermes has no `crypto.getRandomValues`, which `systemRandom` needs.
+import 'react-native-get-random-values';
+import type { PlaceService, Services } from '../services';
+import { createAccessibility } from './accessibility';
+import { createAppState } from './appState';
+import { createAudioPlayer } from './audioPlayer';
+import { createChildLock } from './childLock';
+import { createConnectivity } from './connectivity';
+import { openDatabase } from './database';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
+import { readLocale } from './locale';
+import { createLocationService } from './location';
+import { createLocationPermissionService } from './locationPermission';
+import { consoleLogger } from './logger';
+import { createMediaFiles } from './mediaFiles';
+import { createPhotoLibrary } from './photoLibrary';
+import { systemRandom } from './random';
+import { createSpeechEngine } from './speechEngine';
+import { systemService } from './system';
+import { systemClock } from './systemClock';
+import { createVoiceRecorder } from './voiceRecorder';
+
+/** Call once per JavaScript runtime: it opens the database and adds permanent native listeners. */
+export function createPhoneServices(placeService: PlaceService): Services {
+  const appState = createAppState();
+  const mediaFiles = createMediaFiles();
+
+  return {
+    placeService,
+    location: createLocationService(createLocationPermissionService(), {
+      appState,
+      clock: systemClock,
+      logger: consoleLogger,
+    }),
+    database: openDatabase(consoleLogger),
+    audioPlayer: createAudioPlayer(mediaFiles),
+    speechEngine: createSpeechEngine(),
+    voiceRecorder: createVoiceRecorder(mediaFiles),
+    photoLibrary: createPhotoLibrary(mediaFiles),
+    mediaFiles,
+    connectivity: createConnectivity(appState),
+    appState,
+    childLock: createChildLock(),
+    accessibility: createAccessibility(),
+    keepAwake,
+    haptics,
+    system: systemService,
+    locale: readLocale(),
+    clock: systemClock,
+    random: systemRandom,
+    logger: consoleLogger,
+  };
+}
