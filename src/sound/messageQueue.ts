@@ -1,0 +1,93 @@
+import type { Clock } from '../services';
+import type { MessageKind } from './voiceMessages';
+
+/** A piece settles in 600 ms and the car rolls for 1.2 s. */
+export const PIECE_ANIMATION_MS = 1_800;
+export const MESSAGE_CHIME_MS = 500;
+
+const PRIORITIES: Record<MessageKind, number> = {
+  remainingTime: 0,
+  start: 1,
+  progress: 2,
+  almostThere: 3,
+  arrived: 4,
+};
+
+/** Plays messages in turn. At most one waits, because only the latest news is worth saying. */
+export interface MessageQueue {
+  /** Replaces the waiting message, unless that one has a higher priority. */
+  enqueueMessage: (kind: MessageKind) => void;
+  /** Call with a piece's chime: the next message follows the animation, with no second chime. */
+  delayForAnimation: () => void;
+  /** Suspending stops the current message, which then plays again from its start. */
+  setSuspended: (isSuspended: boolean) => void;
+  /** Stops the current message and discards the waiting one. */
+  clearMessages: () => void;
+  isIdle: () => boolean;
+}
+
+export function createMessageQueue(options: {
+  clock: Clock;
+  playChime: () => void;
+  playMessage: (kind: MessageKind, signal: AbortSignal) => Promise<void>;
+}): MessageQueue {
+  const { clock, playChime, playMessage } = options;
+  let waitingKind: MessageKind | null = null;
+  let current: { kind: MessageKind; playback: AbortController } | null = null;
+  let cancelDelay: (() => void) | null = null;
+  let isSuspended = true;
+
+  function startDelay(delayMs: number): void {
+    cancelDelay?.();
+    cancelDelay = clock.scheduleTimeout(() => {
+      cancelDelay = null;
+      void playWaitingMessage();
+    }, delayMs);
+  }
+
+  function announceWaitingMessage(): void {
+    if (waitingKind === null || isSuspended || current || cancelDelay) return;
+    playChime();
+    startDelay(MESSAGE_CHIME_MS);
+  }
+
+  async function playWaitingMessage(): Promise<void> {
+    if (waitingKind === null || isSuspended || current) return;
+    const message = { kind: waitingKind, playback: new AbortController() };
+    current = message;
+    waitingKind = null;
+    await playMessage(message.kind, message.playback.signal);
+    if (current !== message) return;
+    current = null;
+    announceWaitingMessage();
+  }
+
+  function enqueueMessage(kind: MessageKind): void {
+    if (waitingKind === null || PRIORITIES[kind] > PRIORITIES[waitingKind]) waitingKind = kind;
+    announceWaitingMessage();
+  }
+
+  function stopCurrentMessage(): void {
+    cancelDelay?.();
+    cancelDelay = null;
+    current?.playback.abort();
+    current = null;
+  }
+
+  return {
+    enqueueMessage,
+    delayForAnimation: () => startDelay(PIECE_ANIMATION_MS),
+    setSuspended(shouldSuspend) {
+      if (shouldSuspend === isSuspended) return;
+      isSuspended = shouldSuspend;
+      if (!isSuspended) return announceWaitingMessage();
+      if (current) enqueueMessage(current.kind);
+      stopCurrentMessage();
+    },
+    clearMessages() {
+      waitingKind = null;
+      stopCurrentMessage();
+    },
+    isIdle: () => waitingKind === null && current === null,
+  };
+}

@@ -1,0 +1,97 @@
+import path from 'node:path';
+import { BUILT_IN_VOICE_IDS, type BuiltInVoiceId } from '../../src/content/voices';
+import { decodeFile, runProgram, type Pcm } from './pcm';
+import {
+  getSoundPath,
+  writeGeneratedModule,
+  writeSound,
+  type SoundMeasurement,
+} from './soundFiles';
+import { listClips } from './voiceScript';
+import { countWordErrors, splitWords } from './wordErrors';
+
+const VOICE_LUFS = -16;
+const VOICE_FORMAT = { sampleRate: 32_000, channelCount: 1 };
+/** A Bluetooth link cuts the start of a sound. The silence also separates a message's lines. */
+const LEADING_SILENCE_MS = 300;
+
+const VOICE_FILTER = [
+  'highpass=f=70',
+  'silenceremove=start_periods=1:start_threshold=-55dB:start_silence=0.02',
+  'acompressor=threshold=-24dB:ratio=2.5:attack=3:release=80',
+  `adelay=${LEADING_SILENCE_MS}`,
+].join(',');
+
+/**
+ * `pitchSemitones` and `speed` go to the HTS vocoder. `formantScale` then resamples the result,
+ * which scales formants, pitch and speed together: below 1, the speaker sounds larger.
+ */
+const CHARACTERS: Record<
+  BuiltInVoiceId,
+  { pitchSemitones: number; speed: number; formantScale: number }
+> = {
+  bunny: { pitchSemitones: 2, speed: 0.88, formantScale: 1.05 },
+  bear: { pitchSemitones: -4, speed: 1.02, formantScale: 0.86 },
+};
+
+export interface VoiceMeasurement extends SoundMeasurement {
+  text: string;
+  recognizedText: string;
+  wordCount: number;
+  wordErrorCount: number;
+}
+
+function synthesizeSpeech(voiceId: BuiltInVoiceId, text: string, scratchDirectory: string): Pcm {
+  const { pitchSemitones, speed, formantScale } = CHARACTERS[voiceId];
+  const wavePath = path.join(scratchDirectory, 'speech.wav');
+  const engineParameters = `'(("-fm" ${pitchSemitones}) ("-r" ${speed}))`;
+  runProgram('festival', [
+    '--batch',
+    '(voice_cmu_us_slt_arctic_hts)',
+    `(set! hts_engine_params (append hts_engine_params ${engineParameters}))`,
+    `(utt.save.wave (SynthText ${JSON.stringify(text)}) ${JSON.stringify(wavePath)} 'riff)`,
+  ]);
+  const scaledRate = Math.round(VOICE_FORMAT.sampleRate * formantScale);
+  return decodeFile(wavePath, VOICE_FORMAT, `asetrate=${scaledRate},${VOICE_FILTER}`);
+}
+
+function recognizeSpeech(name: string, scratchDirectory: string): string {
+  const wavePath = path.join(scratchDirectory, 'recognition.wav');
+  runProgram('ffmpeg', ['-y', '-i', getSoundPath(name), '-ar', '16000', wavePath]);
+  const { stdout } = runProgram('pocketsphinx_continuous', ['-infile', wavePath]);
+  return splitWords(stdout.toString()).join(' ');
+}
+
+function generateClip(
+  voiceId: BuiltInVoiceId,
+  { clipName, text }: { clipName: string; text: string },
+  scratchDirectory: string,
+): VoiceMeasurement {
+  const name = `${voiceId}/${clipName}`;
+  const speech = synthesizeSpeech(voiceId, text, scratchDirectory);
+  const measurement = writeSound(name, speech, VOICE_LUFS);
+  const recognizedText = recognizeSpeech(name, scratchDirectory);
+  return {
+    ...measurement,
+    text,
+    recognizedText,
+    wordCount: splitWords(text).length,
+    wordErrorCount: countWordErrors(text, recognizedText),
+  };
+}
+
+function writeClipIndex(voiceId: BuiltInVoiceId): Promise<void> {
+  const names = listClips(voiceId).map(({ clipName }) => clipName);
+  return writeGeneratedModule(`src/content/clips/${voiceId}.ts`, [
+    ...names.map((name) => `import ${name} from '../../../assets/audio/${voiceId}/${name}.mp3';`),
+    '',
+    `export const ${voiceId.toUpperCase()}_CLIPS = { ${names.join(', ')} };`,
+  ]);
+}
+
+export async function generateVoices(scratchDirectory: string): Promise<VoiceMeasurement[]> {
+  await Promise.all(BUILT_IN_VOICE_IDS.map(writeClipIndex));
+  return BUILT_IN_VOICE_IDS.flatMap((voiceId) =>
+    listClips(voiceId).map((clip) => generateClip(voiceId, clip, scratchDirectory)),
+  );
+}

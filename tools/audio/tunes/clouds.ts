@@ -1,0 +1,41 @@
+import type { Tune } from '../arrangement';
+
+/** D major, slower: celesta over harp arpeggios. */
+export const clouds: Tune = {
+  id: 'clouds',
+  beatsPerMinute: 75,
+  beatsPerBar: 4,
+  swingBeats: 0,
+  instruments: { melody: 'celesta', doubling: 'vibraphone', accompaniment: 'harp' },
+  doublingStartBar: 8,
+  chords: {
+    D: 'D2 D3 A3 D4 F#4',
+    'D/F#': 'F#2 D3 A3 D4 F#4',
+    'D/A': 'A2 F#3 A3 D4 F#4',
+    Em: 'E2 E3 B3 E4 G4',
+    'F#m': 'F#2 F#3 A3 C#4 F#4',
+    G: 'G2 G3 B3 D4 G4',
+    A: 'A2 E3 A3 C#4 E4',
+    Bm: 'B2 F#3 B3 D4 F#4',
+  },
+  accompanimentPattern: '1:0.5 2:0.5 3:0.5 4 3:0.5 2',
+  bassPattern: '0:3.5',
+  bars: [
+    ['D', 'F#5:1.5 A5:0.5 E5 D5'],
+    ['G', 'B4 D5 G5:2'],
+    ['D/F#', 'F#5:1.5 A5:0.5 D5 F#5'],
+    ['A', 'E5:3 r'],
+    ['Bm', 'D5:1.5 F#5:0.5 B5 A5'],
+    ['F#m', 'A5 F#5 C#5:2'],
+    ['G', 'B4 D5:0.5 E5:0.5 G5 F#5'],
+    ['A', 'E5:3 r'],
+    ['G', 'B5:2 A5:0.5 G5:0.5 D5'],
+    ['D/F#', 'A5:2 G5:0.5 F#5:0.5 D5'],
+    ['Em', 'G5 F#5:0.5 E5:0.5 B4 E5'],
+    ['A', 'C#5 E5 A5:2'],
+    ['Bm', 'F#5:1.5 A5:0.5 E5 D5'],
+    ['G', 'B4 D5 G5 B5'],
+    ['D/A A', 'A5 F#5 E5 C#5'],
+    ['D', 'D5:2 r:2'],
+  ],
+};

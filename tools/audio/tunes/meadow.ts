@@ -1,0 +1,43 @@
+import type { Tune } from '../arrangement';
+
+/** C major: marimba over a picked guitar and a falling bass line. */
+export const meadow: Tune = {
+  id: 'meadow',
+  beatsPerMinute: 80,
+  beatsPerBar: 4,
+  swingBeats: 0,
+  instruments: { melody: 'marimba', doubling: 'celesta', accompaniment: 'nylonGuitar' },
+  doublingStartBar: 8,
+  chords: {
+    C: 'C3 E3 G3 C4 E4',
+    'C/E': 'E2 E3 G3 C4 E4',
+    'C/G': 'G2 E3 G3 C4 E4',
+    Dm7: 'D2 D3 A3 C4 F4',
+    Em: 'E2 E3 G3 B3 E4',
+    F: 'F2 F3 A3 C4 F4',
+    G: 'G2 D3 G3 B3 D4',
+    'G/B': 'B2 D3 G3 B3 D4',
+    Gsus4: 'G2 D3 G3 C4 D4',
+    Am: 'A2 E3 A3 C4 E4',
+  },
+  accompanimentPattern: '1:0.5 2:0.5 3:0.5 4:0.5 2:0.5 3:0.5 4:0.5 3:0.5',
+  bassPattern: '0:2 0:2',
+  bars: [
+    ['C', 'E5 G5:0.5 E5:0.5 D5 C5'],
+    ['G/B', 'D5:1.5 B4:0.5 G4:2'],
+    ['Am', 'C5 E5:0.5 C5:0.5 B4 A4'],
+    ['Em', 'B4:1.5 G4:0.5 E4 G4'],
+    ['F', 'A4 C5:0.5 F5:0.5 F5 E5:0.5 D5:0.5'],
+    ['C/E', 'E5:1.5 C5:0.5 G4 C5'],
+    ['Dm7', 'D5 F5:0.5 E5:0.5 D5 A4'],
+    ['Gsus4 G', 'C5:2 B4 r'],
+    ['F', 'A5:1.5 G5:0.5 F5 C5'],
+    ['G', 'D5:0.5 E5:0.5 F5:0.5 A5:0.5 G5:2'],
+    ['Em', 'G5:1.5 E5:0.5 B4 D5'],
+    ['Am', 'C5:0.5 D5:0.5 E5:0.5 G5:0.5 E5:2'],
+    ['F', 'F5 E5:0.5 D5:0.5 C5 A4'],
+    ['C/G', 'G4:0.5 C5:0.5 E5 G5 E5'],
+    ['Dm7 G', 'F5 A4 B4 D5'],
+    ['C', 'C5:2 r:2'],
+  ],
+};

@@ -1,0 +1,42 @@
+import type { Tune } from '../arrangement';
+
+/** G major, swung: kalimba over pizzicato strings. */
+export const stroll: Tune = {
+  id: 'stroll',
+  beatsPerMinute: 80,
+  beatsPerBar: 4,
+  swingBeats: 0.125,
+  instruments: { melody: 'kalimba', doubling: 'vibraphone', accompaniment: 'pizzicatoStrings' },
+  doublingStartBar: 8,
+  chords: {
+    G: 'G2 G3 B3 D4 G4',
+    'G/D': 'D2 G3 B3 D4 G4',
+    Am: 'A2 E3 A3 C4 E4',
+    Bm: 'B2 F#3 B3 D4 F#4',
+    B7: 'B2 F#3 A3 D#4 F#4',
+    C: 'C3 G3 C4 E4 G4',
+    Cm: 'C3 G3 C4 Eb4 G4',
+    D: 'D2 F#3 A3 D4 F#4',
+    Em: 'E2 G3 B3 E4 G4',
+  },
+  accompanimentPattern: '1 2+3+4 1 2+3:0.5 4:0.5',
+  bassPattern: '0:2 0:1.5',
+  bars: [
+    ['G', 'B4:0.5 D5 B4:0.5 E5 D5'],
+    ['Em', 'B4:0.5 G4 A4:0.5 B4:2'],
+    ['Am', 'C5:0.5 E5 C5:0.5 G5 E5'],
+    ['D', 'F#5:0.5 E5:0.5 D5:0.5 B4:0.5 A4:2'],
+    ['G', 'B4:0.5 D5 B4:0.5 E5 D5'],
+    ['B7', 'F#5 D#5 B4:2'],
+    ['Em C', 'G5:0.5 F#5:0.5 E5 E5:0.5 D5:0.5 C5'],
+    ['D G', 'A4:0.5 B4:0.5 D5 G4 r'],
+    ['C', 'E5:1.5 G5:0.5 G5 E5'],
+    ['Bm', 'D5:1.5 F#5:0.5 F#5 D5'],
+    ['Am', 'C5:0.5 B4:0.5 A4:0.5 C5:0.5 E5 A5'],
+    ['D', 'F#5 E5 D5 r'],
+    ['G', 'B4:0.5 D5 B4:0.5 E5 D5'],
+    ['C Cm', 'E5:0.5 G5 E5:0.5 Eb5 C5'],
+    ['G/D D', 'B4:0.5 D5:0.5 G5 F#5 A5'],
+    ['G', 'G5:2 r:2'],
+  ],
+};
