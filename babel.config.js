@@ -9,7 +9,8 @@ module.exports = {
   overrides: [
     {
       // The plugin inlines every variable that a file reads, so it runs on the entry points alone.
-      test: (filename) => ENTRY_FILES.includes(filename),
+      // Under Jest they read the real `process.env`, since its cache would keep an inlined value.
+      test: (filename, { envName }) => envName !== 'test' && ENTRY_FILES.includes(filename),
       plugins: ['transform-inline-environment-variables'],
     },
   ],

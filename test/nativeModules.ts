@@ -20,6 +20,7 @@ export const nativeModules = {
     configure() {},
     getCurrentState: jest.fn(async () => ({ type: 'cellular', isConnected: true })),
   },
+  RNCImageEditor: {},
   RNHapticFeedback: { trigger: jest.fn() },
   RNLocalize: {
     getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),

@@ -49,6 +49,11 @@ test('omits a null focus', async () => {
   expect(requests[0]?.url).toBe('/v1/places/search?text=zoo&size=10');
 });
 
+test('forbids caches to store a search', async () => {
+  await createService().search('zoo', null, { signal });
+  expect(requests[0]?.headers['cache-control']).toBe('no-store');
+});
+
 test('sends the API key only when there is one', async () => {
   await createService('key').search('zoo', null, { signal });
   await createService().search('zoo', null, { signal });

@@ -26,6 +26,8 @@ export function createHttpPlaceService({ baseUrl, apiKey }: BackendConfig): Plac
       method: body ? 'POST' : 'GET',
       headers: {
         Accept: 'application/json',
+        // Android's HTTP cache would keep the search text after the history is cleared.
+        'Cache-Control': 'no-store',
         ...(body && { 'Content-Type': 'application/json' }),
         ...(apiKey && { 'X-Api-Key': apiKey }),
       },

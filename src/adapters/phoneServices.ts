@@ -6,7 +6,7 @@ import { createAppState } from './appState';
 import { createAudioPlayer } from './audioPlayer';
 import { createChildLock } from './childLock';
 import { createConnectivity } from './connectivity';
-import { openDatabase } from './database';
+import { createDatabase } from './database';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { readLocale } from './locale';
@@ -21,7 +21,7 @@ import { systemService } from './system';
 import { systemClock } from './systemClock';
 import { createVoiceRecorder } from './voiceRecorder';
 
-/** Call once per JavaScript runtime: it opens the database and adds permanent native listeners. */
+/** Call once per JavaScript runtime: it adds permanent native listeners. */
 export function createPhoneServices(placeService: PlaceService): Services {
   const appState = createAppState();
   const mediaFiles = createMediaFiles();
@@ -33,7 +33,7 @@ export function createPhoneServices(placeService: PlaceService): Services {
       clock: systemClock,
       logger: consoleLogger,
     }),
-    database: openDatabase(consoleLogger),
+    database: createDatabase(consoleLogger),
     audioPlayer: createAudioPlayer(mediaFiles),
     speechEngine: createSpeechEngine(),
     voiceRecorder: createVoiceRecorder(mediaFiles),
