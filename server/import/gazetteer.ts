@@ -1,0 +1,143 @@
+import type { Coordinates } from '@child-travel-time/contract/coordinates';
+import Flatbush from 'flatbush';
+import { findMinimum } from '../collections';
+import { getDistanceKm, getLongitudeScale, KM_PER_DEGREE } from '../geometry';
+import { normalizeName } from '../search/normalize';
+import type { Polygon } from './polygon';
+import type { Tags } from './readPbf';
+import type { Bounds } from './shapes';
+
+// Municipalities have admin_level 7 or 8 in most countries.
+export const MIN_MUNICIPALITY_LEVEL = 7;
+const MIN_DISTRICT_LEVEL = 9;
+
+interface NamedArea {
+  name: string;
+  /** Normalized. */
+  names: string[];
+}
+
+export interface Boundary extends NamedArea {
+  level: number;
+  polygon: Polygon;
+}
+
+export interface Settlement extends NamedArea, Coordinates {
+  radiusKm: number;
+  isTown: boolean;
+}
+
+/** Where a point lies. `localityNames` and `regionNames` are normalized. */
+export interface Location {
+  town: string | null;
+  district: string | null;
+  /** The smallest area around the town that has another name. */
+  region: string | null;
+  localityNames: string[];
+  regionNames: string[];
+}
+
+export interface Gazetteer {
+  locate(point: Coordinates, tags: Tags): Location;
+  /** Whether a settlement of the same name lies in `boundary`. */
+  hasSettlement(boundary: Boundary): boolean;
+}
+
+function createSpatialIndex<Item>(
+  items: Item[],
+  getItemBounds: (item: Item) => Bounds,
+): (point: Coordinates) => Item[] {
+  if (items.length === 0) {
+    return () => [];
+  }
+  const index = new Flatbush(items.length);
+  for (const { west, south, east, north } of items.map(getItemBounds)) {
+    index.add(west, south, east, north);
+  }
+  index.finish();
+  return ({ lat, lon }) =>
+    index.search(lon, lat, lon, lat).flatMap((itemIndex) => items[itemIndex] ?? []);
+}
+
+function getSettlementBounds({ lat, lon, radiusKm }: Settlement): Bounds {
+  const latRadius = radiusKm / KM_PER_DEGREE;
+  const lonRadius = latRadius / getLongitudeScale(lat);
+  return {
+    west: lon - lonRadius,
+    south: lat - latRadius,
+    east: lon + lonRadius,
+    north: lat + latRadius,
+  };
+}
+
+function createTaggedArea(name: string | undefined): NamedArea | undefined {
+  return name === undefined ? undefined : { name, names: [normalizeName(name)] };
+}
+
+function listNames(areas: (NamedArea | undefined)[]): string[] {
+  return areas.flatMap((area) => area?.names ?? []);
+}
+
+export function createGazetteer(boundaries: Boundary[], settlements: Settlement[]): Gazetteer {
+  const findBoundaries = createSpatialIndex(boundaries, ({ polygon }) => polygon.bounds);
+  const findSettlements = createSpatialIndex(settlements, getSettlementBounds);
+  const settlementsByName = Map.groupBy(settlements, ({ names }) => names[0]);
+
+  function locate(point: Coordinates, tags: Tags): Location {
+    const areas = findBoundaries(point)
+      .filter(({ polygon }) => polygon.contains(point))
+      .sort((first, second) => second.level - first.level);
+    const districts = areas.filter(({ level }) => level >= MIN_DISTRICT_LEVEL);
+    const largerAreas = areas.slice(districts.length);
+    const nearbySettlements = findSettlements(point);
+    const getRelativeDistance = (settlement: Settlement): number =>
+      getDistanceKm(point, settlement) / settlement.radiusKm;
+    const nearestTown = findMinimum(
+      nearbySettlements.filter(({ isTown }) => isTown),
+      getRelativeDistance,
+    );
+    const nearestSettlement = findMinimum(nearbySettlements, getRelativeDistance);
+    const postalTown = createTaggedArea(tags['addr:city']);
+
+    const town =
+      largerAreas.find(({ level }) => level >= MIN_MUNICIPALITY_LEVEL) ??
+      // A large city is often a county or state of its own.
+      largerAreas.find(
+        ({ level, name }) =>
+          level > 2 && nearbySettlements.some((other) => other.isTown && other.name === name),
+      ) ??
+      postalTown ??
+      nearestTown ??
+      nearestSettlement ??
+      largerAreas[0];
+    const district = districts[0] ?? nearestSettlement;
+    const hasOwnBoundary =
+      nearestTown !== undefined && town !== nearestTown && settlementsWithBoundary.has(nearestTown);
+    return {
+      town: town?.name ?? null,
+      district: district?.name ?? null,
+      region: largerAreas.find(({ name }) => name !== town?.name)?.name ?? null,
+      localityNames: listNames([
+        town,
+        postalTown,
+        createTaggedArea(tags['addr:suburb']),
+        ...districts,
+        // Villages and suburbs often have a point but no boundary.
+        hasOwnBoundary ? undefined : nearestTown,
+        nearestSettlement && settlementsWithBoundary.has(nearestSettlement)
+          ? undefined
+          : nearestSettlement,
+      ]),
+      regionNames: listNames([...largerAreas, ...nearbySettlements]),
+    };
+  }
+
+  function findOwnSettlements({ names, polygon }: Boundary): Settlement[] {
+    return names
+      .flatMap((name) => settlementsByName.get(name) ?? [])
+      .filter((settlement) => polygon.contains(settlement));
+  }
+  const settlementsWithBoundary = new Set(boundaries.flatMap(findOwnSettlements));
+
+  return { locate, hasSettlement: (boundary) => findOwnSettlements(boundary).length > 0 };
+}

@@ -1,0 +1,119 @@
+import type { ClientBase } from 'pg';
+import { insertRows, readBatches } from './batches';
+import {
+  cleanTags,
+  getVenueImportance,
+  isAddress,
+  isBoundary,
+  isSettlement,
+  isStreet,
+} from './osmTags';
+import type { OsmElement, Tags } from './readPbf';
+import type { Line } from './shapes';
+
+// Nodes and ways are staged in temporary tables, so that memory use does not grow with them.
+
+type Role = 'boundary' | 'settlement' | 'street' | 'venue' | 'address';
+
+export interface StagedElement {
+  tags: Tags;
+  /** One line per way. A node is a line of one point. */
+  lines: Line[];
+}
+
+function getRole({ type }: OsmElement, tags: Tags): Role | undefined {
+  if (type === 'relation' && isBoundary(tags)) {
+    return 'boundary';
+  }
+  if (isSettlement(tags)) {
+    return 'settlement';
+  }
+  if (type === 'way' && isStreet(tags)) {
+    return 'street';
+  }
+  const isArea =
+    type !== 'relation' || ['multipolygon', 'boundary', 'site'].includes(tags.type ?? '');
+  if (isArea && getVenueImportance(tags) !== undefined) {
+    return 'venue';
+  }
+  return isAddress(tags) ? 'address' : undefined;
+}
+
+function getGeometryColumns(element: OsmElement): object {
+  switch (element.type) {
+    case 'node':
+      return { node_lines: [[[element.lon, element.lat]]] };
+    case 'way':
+      return { way_ids: [element.id] };
+    case 'relation':
+      return {
+        way_ids: element.members.filter(({ type }) => type === 'way').map(({ ref }) => ref),
+      };
+  }
+}
+
+async function stageBlock(client: ClientBase, block: OsmElement[]): Promise<void> {
+  const nodes = block.filter((element) => element.type === 'node');
+  await client.query(
+    'INSERT INTO osm_nodes SELECT * FROM unnest($1::bigint[], $2::float8[], $3::float8[])',
+    [
+      `{${nodes.map(({ id }) => id)}}`,
+      `{${nodes.map(({ lon }) => lon)}}`,
+      `{${nodes.map(({ lat }) => lat)}}`,
+    ],
+  );
+  const ways = block.filter((element) => element.type === 'way');
+  await insertRows(
+    client,
+    'osm_ways',
+    ways.map(({ id, refs }) => ({ id, node_ids: refs })),
+  );
+  const elements = block.flatMap((element) => {
+    const tags = element.tags && cleanTags(element.tags);
+    const role = tags && getRole(element, tags);
+    return role ? [{ role, tags, ...getGeometryColumns(element) }] : [];
+  });
+  await insertRows(client, 'osm_elements', elements);
+}
+
+export async function stageElements(
+  client: ClientBase,
+  blocks: AsyncIterable<OsmElement[]>,
+): Promise<void> {
+  await client.query(`
+    CREATE TEMP TABLE osm_nodes (id bigint, lon float8, lat float8) ON COMMIT DROP;
+    CREATE TEMP TABLE osm_ways (id bigint, node_ids bigint[]) ON COMMIT DROP;
+    CREATE TEMP TABLE osm_elements (role text, tags json, node_lines json, way_ids bigint[]) ON COMMIT DROP`);
+  for await (const block of blocks) {
+    await stageBlock(client, block);
+  }
+  await client.query(`
+    CREATE INDEX ON osm_nodes (id);
+    CREATE INDEX ON osm_ways (id);
+    ANALYZE osm_nodes, osm_ways, osm_elements`);
+}
+
+/** Yields the elements of a role with those of their ways and nodes that the extract contains. */
+export async function* readElements(
+  client: ClientBase,
+  role: Role,
+): AsyncGenerator<StagedElement[]> {
+  const sql = `
+    SELECT tags, coalesce(node_lines, (
+      SELECT json_agg((
+        SELECT json_agg(ARRAY[lon, lat] ORDER BY node_index)
+        FROM unnest(node_ids) WITH ORDINALITY AS way_nodes (id, node_index) JOIN osm_nodes USING (id)
+      )) FROM osm_ways WHERE id = ANY (way_ids)
+    ), '[]') AS lines
+    FROM osm_elements WHERE role = '${role}'`;
+  const batchSize = role === 'boundary' ? 10 : 1000;
+  for await (const rows of readBatches<{ tags: Tags; lines: (Line | null)[] }>(
+    client,
+    sql,
+    batchSize,
+  )) {
+    yield rows
+      .map(({ tags, lines }) => ({ tags, lines: lines.filter((line) => line !== null) }))
+      .filter(({ lines }) => lines.length > 0);
+  }
+}

@@ -1,0 +1,32 @@
+import { searchResponseSchema, type SearchResponse } from '@child-travel-time/contract/search';
+import { ENGINE_TIMEOUT_MS, type SearchEngine, type SearchRequest } from '../engineTypes';
+import { assertSuccess } from '../upstream';
+
+/** Forwards to Pelias's autocomplete endpoint, since the app searches as the user types. */
+export function createPeliasSearch(baseUrl: string): SearchEngine {
+  async function search({ text, focus, size }: SearchRequest): Promise<SearchResponse> {
+    const parameters = new URLSearchParams({
+      text,
+      size: String(size),
+      ...(focus && { 'focus.point.lat': String(focus.lat), 'focus.point.lon': String(focus.lon) }),
+    });
+    const response = await fetch(`${baseUrl}/v1/autocomplete?${parameters}`, {
+      signal: AbortSignal.timeout(ENGINE_TIMEOUT_MS),
+    });
+    // The parameters are validated, so a 400 means that `text` has nothing to search for.
+    if (response.status === 400) {
+      await response.body?.cancel();
+      return { type: 'FeatureCollection', features: [] };
+    }
+    await assertSuccess(response);
+    return searchResponseSchema.parse(await response.json());
+  }
+
+  return {
+    search,
+    async checkHealth() {
+      // Pelias's /status endpoint answers without querying its index.
+      await search({ text: 'health', size: 1 });
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import type { Pool } from 'pg';
+import { createBoundedQueue } from '../boundedQueue';
+import type { SearchEngine, SearchRequest } from '../engineTypes';
+import { POOL_SIZE } from '../mapDatabase';
+import { findCorrections } from './corrections';
+import { findCandidates } from './findCandidates';
+import { formatResults } from './formatResults';
+import { parseQuery, type Query } from './parseQuery';
+import { rankCandidates, type RankedCandidate } from './rankCandidates';
+
+const SUFFICIENT_MATCH_COUNT = 10;
+const MAX_RELAXED_WORD_COUNT = 10;
+
+/** The required words without any one of them, or without the last two, as in "United Kingdom". */
+function listRelaxedIndexSets({ requiredIndexes }: Query): number[][] {
+  const { length } = requiredIndexes;
+  if (length < 2 || length > MAX_RELAXED_WORD_COUNT) {
+    return [];
+  }
+  const indexSets = requiredIndexes.map((_, omitted) => requiredIndexes.toSpliced(omitted, 1));
+  return length >= 4 ? [...indexSets, requiredIndexes.slice(0, -2)] : indexSets;
+}
+
+/** Searches for the text as typed, then with typos corrected, then with a word left out. */
+async function findMatches(pool: Pool, { text, focus }: SearchRequest): Promise<RankedCandidate[]> {
+  async function findCompleteMatches(query: Query): Promise<RankedCandidate[]> {
+    const candidates = await findCandidates(pool, query, [query.requiredIndexes], focus);
+    return rankCandidates(query, candidates, focus).filter(
+      ({ match }) => match.unmatchedWordCount === 0,
+    );
+  }
+
+  const query = parseQuery(text);
+  if (query.words.length === 0) {
+    return [];
+  }
+  const literalMatches = await findCompleteMatches(query);
+  if (literalMatches.length >= SUFFICIENT_MATCH_COUNT || literalMatches[0]?.match.isExact) {
+    return literalMatches;
+  }
+
+  const corrections = await findCorrections(pool, query);
+  const correctedQuery = { ...query, tokens: [...query.tokens, ...corrections] };
+  const correctedMatches = corrections.length > 0 ? await findCompleteMatches(correctedQuery) : [];
+  const matches = [...literalMatches, ...correctedMatches];
+  const relaxedIndexSets = listRelaxedIndexSets(query);
+  if (matches.length > 0 || relaxedIndexSets.length === 0) {
+    return matches.sort((first, second) => second.score - first.score);
+  }
+  return rankCandidates(query, await findCandidates(pool, query, relaxedIndexSets, focus), focus);
+}
+
+export function createPostgresSearch(pool: Pool): SearchEngine {
+  const enqueue = createBoundedQueue(POOL_SIZE);
+  return {
+    async search(request) {
+      const matches = await enqueue(() => findMatches(pool, request));
+      return { type: 'FeatureCollection', features: formatResults(matches, request.size) };
+    },
+    async checkHealth() {
+      await pool.query('SELECT FROM places WHERE id = 1');
+    },
+  };
+}

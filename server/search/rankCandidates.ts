@@ -1,0 +1,51 @@
+import type { Coordinates } from '@child-travel-time/contract/coordinates';
+import { getDistanceKm } from '../geometry';
+import { matchCandidate, type TextMatch } from './matchCandidate';
+import { CORRECTION_COST } from './matchToken';
+import { findCategoryOnlyToken, type Query } from './parseQuery';
+import type { Candidate } from './place';
+
+export const IMPORTANCE_WEIGHT = 1;
+export const DISTANCE_WEIGHT = 0.16;
+export const DISTANCE_SCALE_KM = 2;
+
+export interface RankedCandidate {
+  candidate: Candidate;
+  match: TextMatch;
+  score: number;
+}
+
+function getDistanceCost(candidate: Candidate, focus: Coordinates | undefined): number {
+  return focus
+    ? DISTANCE_WEIGHT * Math.log1p(getDistanceKm(focus, candidate) / DISTANCE_SCALE_KM)
+    : 0;
+}
+
+/** Scores candidates by text match, importance and distance, best first. */
+export function rankCandidates(
+  query: Query,
+  candidates: Candidate[],
+  focus: Coordinates | undefined,
+): RankedCandidate[] {
+  const categoryToken = focus && findCategoryOnlyToken(query);
+  return candidates
+    .flatMap((candidate) => {
+      const match = matchCandidate(query, candidate);
+      if (!match) {
+        return [];
+      }
+      // A query for a category asks for the nearest members, whatever their names and importance.
+      const relevance =
+        categoryToken && candidate.keywords.categories.includes(categoryToken.phrase.category)
+          ? getCategoryRelevance(categoryToken.isCorrection)
+          : IMPORTANCE_WEIGHT * candidate.importance - match.cost;
+      return [{ candidate, match, score: relevance - getDistanceCost(candidate, focus) }];
+    })
+    .sort(
+      (first, second) => second.score - first.score || first.candidate.id - second.candidate.id,
+    );
+}
+
+function getCategoryRelevance(isCorrection: boolean): number {
+  return isCorrection ? 0.5 - CORRECTION_COST : IMPORTANCE_WEIGHT;
+}
