@@ -10,10 +10,9 @@ const MIN_RECORDING_SEC = 0.5;
 export const LEVEL_HISTORY_LENGTH = 8;
 
 export type RecordingState =
-  | { status: 'idle' | 'denied' }
-  | { status: 'starting' | 'saving' | 'tooShort' | 'failed'; slot: VoiceSlot }
+  | { status: 'idle' | 'starting' | 'saving' | 'saved' | 'denied' | 'tooShort' | 'failed' }
   /** `levels` holds the latest input levels, newest first. */
-  | { status: 'recording'; slot: VoiceSlot; elapsedSec: number; levels: number[] };
+  | { status: 'recording'; elapsedSec: number; levels: number[] };
 
 export interface RecordingController extends ObservableValue<RecordingState> {
   /** Asks for permission, records, and resolves once the clip is stored or dropped. Never rejects. */
@@ -22,6 +21,8 @@ export interface RecordingController extends ObservableValue<RecordingState> {
   stopRecording: () => void;
   /** Keeps the slot's previous clip. This also happens when the app goes to the background. */
   cancelRecording: () => void;
+  /** Returns from `denied`, `tooShort` or `failed` to `idle`. */
+  clearError: () => void;
 }
 
 type RecordingContext = MediaContext & Pick<Services, 'voiceRecorder' | 'clock' | 'appState'>;
@@ -38,7 +39,7 @@ export function createRecordingController(context: RecordingContext): RecordingC
     if (requestEnd) return;
     const endRequest = new Promise<EndAction>((resolve) => (requestEnd = resolve));
     const path = `voice-${context.random.createUuid()}.wav`;
-    state.setValue({ status: 'starting', slot });
+    state.setValue({ status: 'starting' });
 
     let finalState: RecordingState;
     try {
@@ -46,7 +47,7 @@ export function createRecordingController(context: RecordingContext): RecordingC
     } catch (error) {
       context.logger.logWarning(`Failed to record the clip of slot ${slot}`, error);
       await deleteUnusedFile(context, path);
-      finalState = { status: 'failed', slot };
+      finalState = { status: 'failed' };
     }
     requestEnd = null;
     state.setValue(finalState);
@@ -61,7 +62,7 @@ export function createRecordingController(context: RecordingContext): RecordingC
 
     const recording = await voiceRecorder.startRecording(path, publishLevel);
     startTimeMs = clock.getMonotonicTimeMs();
-    state.setValue({ status: 'recording', slot, elapsedSec: 0, levels: [] });
+    state.setValue({ status: 'recording', elapsedSec: 0, levels: [] });
 
     if ((await waitForEnd(endRequest)) === 'stop') return storeRecording(slot, recording);
     await recording.cancel();
@@ -80,14 +81,14 @@ export function createRecordingController(context: RecordingContext): RecordingC
   }
 
   async function storeRecording(slot: VoiceSlot, recording: Recording): Promise<RecordingState> {
-    state.setValue({ status: 'saving', slot });
+    state.setValue({ status: 'saving' });
     const clip = await recording.stop();
     if (clip.durationSec < MIN_RECORDING_SEC) {
       await deleteUnusedFile(context, clip.path);
-      return { status: 'tooShort', slot };
+      return { status: 'tooShort' };
     }
     await replaceClip(context, slot, clip);
-    return { status: 'idle' };
+    return { status: 'saved' };
   }
 
   function publishLevel(samples: Float32Array): void {
@@ -114,5 +115,8 @@ export function createRecordingController(context: RecordingContext): RecordingC
     recordClip,
     stopRecording,
     cancelRecording,
+    clearError() {
+      if (!requestEnd) state.setValue({ status: 'idle' });
+    },
   };
 }

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStoredData } from '../../appContext';
+import { BACKGROUNDS, getBackground } from '../../content/backgrounds';
+import { BackgroundThumbnail } from '../BackgroundThumbnail';
+import { useStoreWriter } from '../useStoreWriter';
+import { ChoiceGrid } from './ChoiceGrid';
+import { ChoiceTile, type PickerSize } from './ChoiceTile';
+
+interface BackgroundPickerProps {
+  size: PickerSize;
+  columnCount: number;
+}
+
+export function BackgroundPicker({ size, columnCount }: BackgroundPickerProps): ReactElement {
+  const { t } = useTranslation(['settings', 'content']);
+  const { updatePreferences } = useStoreWriter();
+  const selectedBackground = getBackground(useStoredData().preferences.backgroundId);
+
+  return (
+    <ChoiceGrid label={t('sections.background')} size={size} columnCount={columnCount}>
+      {BACKGROUNDS.map((background) => (
+        <ChoiceTile
+          key={background.id}
+          label={t(`content:backgrounds.${background.id}`)}
+          size={size}
+          isSelected={background === selectedBackground}
+          onPress={() => updatePreferences({ backgroundId: background.id })}
+        >
+          <BackgroundThumbnail background={background} />
+        </ChoiceTile>
+      ))}
+    </ChoiceGrid>
+  );
+}
