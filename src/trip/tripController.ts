@@ -47,12 +47,12 @@ export function createTripController(
   const writer = createTripWriter(services, tripClock, storedTrip, () =>
     notifications.push({ type: 'saveFailed' }),
   );
-  const planner = createTripPlanner(
-    services,
-    queryClient,
+  const planner = createTripPlanner(services, queryClient, {
     tripClock,
-    () => connectivity.getSnapshot() && !(trip && isBackingOff(trip, tripClock.getTimeMs())),
-  );
+    canRequestRoute: () =>
+      connectivity.getSnapshot() && !(trip && isBackingOff(trip, tripClock.getTimeMs())),
+    onPlanningChange: (isPlanning) => dispatch({ type: 'planningChanged', isPlanning }),
+  });
 
   function applyTransition({ trip: nextTrip, effects }: TripTransition): void {
     trip = nextTrip;

@@ -13,6 +13,12 @@ type PlanDetails = Pick<Itinerary, 'route' | 'request' | 'refusal'>;
 
 const NO_DETAILS: PlanDetails = { route: null, request: null, refusal: null };
 
+interface PlannerHost {
+  tripClock: TripClock;
+  canRequestRoute: () => boolean;
+  onPlanningChange: (isPlanning: boolean) => void;
+}
+
 export interface TripPlanner {
   planTrip: TripController['planTrip'];
   /** Adds what the last plan learned, if it was for `place`. Each plan is used once. */
@@ -22,10 +28,10 @@ export interface TripPlanner {
 export function createTripPlanner(
   services: Pick<Services, 'placeService' | 'location' | 'clock' | 'logger' | 'random'>,
   queryClient: QueryClient,
-  tripClock: TripClock,
-  canRequestRoute: () => boolean,
+  { tripClock, canRequestRoute, onPlanningChange }: PlannerHost,
 ): TripPlanner {
   let lastPlan: { placeId: string; details: PlanDetails } | null = null;
+  let activePlanCount = 0;
 
   /** Null when there is no road route. */
   async function findEstimate(
@@ -60,10 +66,15 @@ export function createTripPlanner(
 
       async function reportEstimate(origin: LocationFix): Promise<void> {
         listener({ status: 'routing' });
+        activePlanCount += 1;
+        onPlanningChange(true);
         const result = await findEstimate(origin, place, abortController.signal);
-        if (abortController.signal.aborted) return;
-        lastPlan = result && { placeId: place.id, details: result.details };
-        listener(result ? { status: 'ready', estimate: result.estimate } : { status: 'noRoute' });
+        if (!abortController.signal.aborted) {
+          lastPlan = result && { placeId: place.id, details: result.details };
+          listener(result ? { status: 'ready', estimate: result.estimate } : { status: 'noRoute' });
+        }
+        activePlanCount -= 1;
+        onPlanningChange(activePlanCount > 0);
       }
 
       listener({ status: 'locating' });

@@ -30,6 +30,7 @@ export type TripAction =
   | { type: 'routeReceived'; request: RouteRequest; etaSec: number; route: Route | null }
   | { type: 'routeFailed'; request: RouteRequest; refusal: Refusal | null }
   | { type: 'connectivityChanged'; isOnline: boolean }
+  | { type: 'planningChanged'; isPlanning: boolean }
   | { type: 'backgrounded' }
   | { type: 'foregrounded' }
   | { type: 'paused' }

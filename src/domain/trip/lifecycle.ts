@@ -47,6 +47,7 @@ export function createTrip({ id, goal, atMs, isOnline, isForeground }: TripStart
     isCardFlipped: false,
     isOnline,
     isForeground,
+    isPlanning: false,
   };
   if (goal.mode === 'location') return changeDestination(trip, goal.itinerary);
 
@@ -60,7 +61,13 @@ export function createTrip({ id, goal, atMs, isOnline, isForeground }: TripStart
 
 /** A restored trip is in the background, until a `foregrounded` event makes it catch up. */
 export function restoreTrip(storedTrip: StoredTrip, isOnline: boolean): Trip {
-  const trip = { ...storedTrip, ...INITIAL_TRACKING, isOnline, isForeground: false };
+  const trip = {
+    ...storedTrip,
+    ...INITIAL_TRACKING,
+    isOnline,
+    isForeground: false,
+    isPlanning: false,
+  };
   return changeConnectivity(trip, isOnline);
 }
 

@@ -23,7 +23,13 @@ import {
 import { updateProgress } from './progress';
 import { drawCard } from './rewards';
 import { followRoute } from './routeFollowing';
-import { changeConnectivity, failRequest, receiveRoute, requestRouteIfDue } from './routeRequests';
+import {
+  changeConnectivity,
+  changePlanning,
+  failRequest,
+  receiveRoute,
+  requestRouteIfDue,
+} from './routeRequests';
 import { expireTraffic } from './traffic';
 import { isOpen, isRunning, type Trip } from './trip';
 import { scheduleVoice } from './voiceSchedule';
@@ -79,6 +85,8 @@ function applyEvent(trip: Trip, event: TripEvent): Trip {
       return event.request === trip.pendingRequest ? failRequest(trip, event.refusal) : trip;
     case 'connectivityChanged':
       return changeConnectivity(trip, event.isOnline);
+    case 'planningChanged':
+      return changePlanning(trip, event.isPlanning);
     case 'backgrounded':
       return enterBackground(trip);
     case 'foregrounded':

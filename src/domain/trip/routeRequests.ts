@@ -11,10 +11,12 @@ const REFRESH_DISTANCE_M = 500;
 /** Limits the requests of a connection that comes and goes. */
 const MIN_RETRY_INTERVAL_MS = 15_000;
 const DEFAULT_BACK_OFF_SEC = 300;
+/** Keeps a nonsensical `Retry-After` within the dates that can be stored. */
+const MAX_BACK_OFF_SEC = 86_400;
 
 export function requestRouteIfDue(trip: Trip): Trip {
   const fix = getFreshFix(trip);
-  if (!fix || !trip.destination || trip.pendingRequest) return trip;
+  if (!fix || !trip.destination || trip.pendingRequest || trip.isPlanning) return trip;
   if (!trip.isOnline || isBackingOff(trip, trip.updatedAtMs) || !isRequestDue(trip, fix))
     return trip;
 
@@ -35,9 +37,10 @@ export function receiveRoute(trip: Trip, etaSec: number, route: Route | null): T
 export function failRequest(trip: Trip, refusal: Refusal | null): Trip {
   const failedTrip = { ...trip, pendingRequest: null, isOfflineIconVisible: true };
   if (!refusal) return failedTrip;
+  const backOffSec = Math.min(refusal.retryAfterSec ?? DEFAULT_BACK_OFF_SEC, MAX_BACK_OFF_SEC);
   return {
     ...failedTrip,
-    backOffUntilMs: trip.updatedAtMs + (refusal.retryAfterSec ?? DEFAULT_BACK_OFF_SEC) * 1000,
+    backOffUntilMs: trip.updatedAtMs + backOffSec * 1000,
     hasReportedRefusal: true,
     isRefreshDue: true,
   };
@@ -51,6 +54,10 @@ export function dropRequest(trip: Trip): Trip {
 export function changeConnectivity(trip: Trip, isOnline: boolean): Trip {
   if (isOnline || !trip.destination) return { ...trip, isOnline };
   return { ...failRequest(trip, null), isOnline, isRefreshDue: true };
+}
+
+export function changePlanning(trip: Trip, isPlanning: boolean): Trip {
+  return { ...(isPlanning ? dropRequest(trip) : trip), isPlanning };
 }
 
 export function isBackingOff(trip: Trip, nowMs: number): boolean {

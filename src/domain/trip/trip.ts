@@ -89,6 +89,8 @@ export interface Tracking {
 export interface Trip extends StoredTrip, Tracking {
   isOnline: boolean;
   isForeground: boolean;
+  /** True while Trip Preview has the one route request that may be in flight. */
+  isPlanning: boolean;
 }
 
 export const INITIAL_TRACKING: Tracking = {
