@@ -4,6 +4,7 @@ import { createHttpPlaceService } from '../../src/adapters/httpPlaceService';
 import { consoleLogger } from '../../src/adapters/logger';
 import { systemRandom } from '../../src/adapters/random';
 import type { Services } from '../../src/services';
+import { createSimulatedClock, setQueryClock } from '../replay/simulatedClock';
 import { createFakePlaceService } from '../standIns/fakePlaceService';
 import { createSimulatedDevice, type SimulatedDevice } from '../standIns/simulatedDevice';
 import { createSqlJsDatabase } from '../standIns/sqlJsDatabase';
@@ -13,7 +14,6 @@ import { createBrowserPhotoLibrary } from './browserPhotoLibrary';
 import { createBrowserSpeechEngine } from './browserSpeechEngine';
 import { createBrowserVoiceRecorder } from './browserVoiceRecorder';
 import { SAVED_DEVICE_KEY, type SavedDevice } from './savedDevice';
-import { createSteppedClock, type SteppedClock } from './steppedClock';
 
 const TICK_INTERVAL_MS = 20;
 /** Bounds the speed-up's step after a late tick, so that it stays below the request timeout. */
@@ -22,7 +22,10 @@ const MAX_SCALED_TICK_MS = 50;
 export interface Simulator {
   services: Services;
   device: SimulatedDevice;
-  clock: SteppedClock;
+  /** Moves simulated time forward, and runs the timeouts that become due. */
+  advanceTime: (durationMs: number) => void;
+  /** From then on, only `advanceTime` moves simulated time. */
+  stopClock: () => void;
   /** Mutable. Applies only while Journey shows, so that a parent can take their time before it. */
   driving: { speedFactor: number; pace: number };
 }
@@ -39,7 +42,9 @@ export async function createSimulator(parameters: URLSearchParams): Promise<Simu
   const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
   const connection = new sqlJs.Database(saved && Uint8Array.fromBase64(saved.databaseBase64));
   const mediaFiles = await createBrowserMediaFiles();
-  const clock = createSteppedClock(Date.now() + (saved?.clockOffsetMs ?? 0));
+  const clock = createSimulatedClock();
+  clock.shiftWallTime(Date.now() + (saved?.clockOffsetMs ?? 0) - clock.getWallTimeMs());
+  setQueryClock(clock);
   const backend = import.meta.env.BACKEND_URL
     ? createHttpPlaceService({ baseUrl: '/backend' })
     : createFakePlaceService();
@@ -54,16 +59,23 @@ export async function createSimulator(parameters: URLSearchParams): Promise<Simu
     route: (...request) => countRequest(backend.route(...request)),
   });
 
+  function advanceTime(durationMs: number): void {
+    for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= TICK_INTERVAL_MS) {
+      clock.advanceTime(Math.min(remainingMs, TICK_INTERVAL_MS));
+      clock.runDueTimeouts();
+    }
+  }
+
   const driving = { speedFactor: 1, pace: 1 };
   let lastTickMs = Math.round(performance.now());
-  setInterval(() => {
+  const intervalId = setInterval(() => {
     const elapsedMs = Math.round(performance.now()) - lastTickMs;
     lastTickMs += elapsedMs;
     const isJourneyVisible = device.keepAwake.getSnapshot();
     // A real server answers in real time, so the speed-up waits for it.
     const speedFactor = isJourneyVisible && pendingRequestCount === 0 ? driving.speedFactor : 1;
     device.car.setPace(isJourneyVisible ? driving.pace : 0);
-    clock.advanceTime(elapsedMs + Math.min(elapsedMs, MAX_SCALED_TICK_MS) * (speedFactor - 1));
+    advanceTime(elapsedMs + Math.min(elapsedMs, MAX_SCALED_TICK_MS) * (speedFactor - 1));
   }, TICK_INTERVAL_MS);
 
   if (saved) {
@@ -104,5 +116,5 @@ export async function createSimulator(parameters: URLSearchParams): Promise<Simu
     random: systemRandom,
     logger: consoleLogger,
   };
-  return { services, device, clock, driving };
+  return { services, device, driving, advanceTime, stopClock: () => clearInterval(intervalId) };
 }

@@ -1,0 +1,24 @@
+import type { Scenario } from '../scenario';
+import { albumScenarios } from './album';
+import { arrivalScenarios } from './arrival';
+import { crashScenarios } from './crash';
+import { gateScenarios } from './gate';
+import { homeScenarios } from './home';
+import { journeyScenarios } from './journey';
+import { parentMenuScenarios } from './parentMenu';
+import { searchScenarios } from './search';
+import { timerScenarios } from './timer';
+import { tripPreviewScenarios } from './tripPreview';
+
+export const ALL_SCENARIOS: Scenario[] = [
+  ...homeScenarios,
+  ...gateScenarios,
+  ...searchScenarios,
+  ...tripPreviewScenarios,
+  ...timerScenarios,
+  ...journeyScenarios,
+  ...parentMenuScenarios,
+  ...arrivalScenarios,
+  ...albumScenarios,
+  ...crashScenarios,
+];

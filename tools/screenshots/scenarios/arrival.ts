@@ -1,0 +1,41 @@
+import type { AppDriver } from '../../../test/browser/appDriver';
+import type { Scenario } from '../scenario';
+import { startTimerTrip, waitForAnimations } from './steps';
+
+/** `randomFraction` decides the card: the rarity first, then the card of that rarity. */
+async function finishTrip(app: AppDriver, randomFraction: number): Promise<void> {
+  await startTimerTrip(app);
+  await app.page.evaluate((fraction) => {
+    window.simulator.services.random.getFraction = () => fraction;
+  }, randomFraction);
+  await app.advanceTime(30 * 60);
+  await app.getControl(app.t('arrival.flipCard')).waitFor();
+}
+
+async function revealCard(app: AppDriver, randomFraction: number): Promise<void> {
+  await finishTrip(app, randomFraction);
+  await waitForAnimations(app);
+  await app.pressControl(app.t('arrival.flipCard'));
+  await waitForAnimations(app);
+}
+
+export const arrivalScenarios: Scenario[] = [
+  {
+    name: 'arrival-confetti',
+    isTransient: true,
+    async reachState(app) {
+      await finishTrip(app, 0.5);
+      await app.page.waitForTimeout(700);
+    },
+  },
+  {
+    name: 'arrival-faceDown',
+    async reachState(app) {
+      await finishTrip(app, 0.5);
+      await waitForAnimations(app);
+      await waitForAnimations(app);
+    },
+  },
+  { name: 'arrival-commonCard', reachState: (app) => revealCard(app, 0.5) },
+  { name: 'arrival-rareCard', reachState: (app) => revealCard(app, 0.9) },
+];

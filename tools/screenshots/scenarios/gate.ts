@@ -1,0 +1,32 @@
+import type { Scenario } from '../scenario';
+
+const WRONG_ANSWER = 10;
+
+export const gateScenarios: Scenario[] = [
+  {
+    name: 'gate-question',
+    isParentScreen: true,
+    async reachState(app) {
+      await app.pressControl(app.t('common.startTrip'));
+      await app.pressControl('2');
+    },
+  },
+  {
+    name: 'gate-wrong',
+    isParentScreen: true,
+    async reachState(app) {
+      await app.pressControl(app.t('common.startTrip'));
+      await app.enterGateAnswer(WRONG_ANSWER);
+      await app.waitForText(app.t('gate.wrong', { count: 2 }));
+    },
+  },
+  {
+    name: 'gate-locked',
+    isParentScreen: true,
+    async reachState(app) {
+      await app.pressControl(app.t('common.startTrip'));
+      for (let attempt = 0; attempt < 3; attempt += 1) await app.enterGateAnswer(WRONG_ANSWER);
+      await app.waitForText(app.t('gate.lockedTitle'));
+    },
+  },
+];
