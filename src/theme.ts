@@ -20,6 +20,7 @@ export const colors = {
   dangerEdge: '#962414',
   controlOff: '#7C7A92',
   scrim: 'rgba(43, 42, 76, 0.62)',
+  deepScrim: 'rgba(43, 42, 76, 0.9)',
   nightScrim: 'rgba(14, 13, 44, 0.5)',
   clockWedge: '#E34F38',
   slotEmpty: '#6256BC',

@@ -29,3 +29,10 @@ export function splitLabel(label: string): { name: string; area: string } {
   const [name = label, ...areaParts] = label.split(', ');
   return { name, area: areaParts.join(', ') };
 }
+
+const KIND_ORDER: Place['kind'][] = ['home', 'favorite', 'recent'];
+
+/** The home, then the favourites, then the rest, each in the order of `places`. */
+export function sortPinnedFirst(places: Place[]): Place[] {
+  return KIND_ORDER.flatMap((kind) => places.filter((place) => place.kind === kind));
+}

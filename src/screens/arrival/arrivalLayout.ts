@@ -1,0 +1,44 @@
+import type { Layout } from '../../components/useLayout';
+import { sizes, spacing } from '../../theme';
+
+/** Where each part of Arrival lies on the screen, in points. */
+export interface ArrivalLayout {
+  picture: { left: number; top: number; size: number };
+  /** The column with the card, the friends and the button. */
+  stage: { left: number; width: number; bottom: number };
+  /** The size of the face-down card and the friends, where 1 suits an ordinary phone. */
+  scale: number;
+  /** The height that the card may take once it is turned over. */
+  revealedCardHeight: number;
+}
+
+const BUTTON_ROW_HEIGHT = sizes.childTarget + sizes.edge + spacing.l;
+export const FACE_DOWN_CARD_HEIGHT = 190;
+
+export function getArrivalLayout({ width, height, insets, isTablet }: Layout): ArrivalLayout {
+  const bottom = Math.max(insets.bottom, spacing.m) + (isTablet ? spacing.xxl : 0);
+  const cardBottom = height - bottom - BUTTON_ROW_HEIGHT;
+
+  if (width > height) {
+    const left = Math.max(insets.left, spacing.margin);
+    const contentWidth = width - left - Math.max(insets.right, spacing.margin);
+    const size = Math.min(height * 0.76, contentWidth * 0.46);
+    const stageWidth = contentWidth * 0.5;
+    return {
+      picture: { left: left + (contentWidth * 0.5 - size) / 2, top: (height - size) / 2, size },
+      stage: { left: left + contentWidth - stageWidth, width: stageWidth, bottom },
+      scale: Math.min(stageWidth / 370, (cardBottom - spacing.xxl) / FACE_DOWN_CARD_HEIGHT),
+      revealedCardHeight: Math.min(cardBottom - insets.top - spacing.m, stageWidth * 0.85),
+    };
+  }
+
+  const scale = Math.min(width / 390, height / 800);
+  const top = insets.top + 76 * scale;
+  const size = Math.min(width * 0.83, cardBottom - (FACE_DOWN_CARD_HEIGHT + 32) * scale - top);
+  return {
+    picture: { left: (width - size) / 2, top, size },
+    stage: { left: 0, width, bottom },
+    scale,
+    revealedCardHeight: 310 * scale,
+  };
+}

@@ -1,0 +1,103 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import owlAsleep from '../../../assets/images/characters/owl-asleep.webp';
+import owlPeeking from '../../../assets/images/characters/owl-peeking.webp';
+import { AppText } from '../../components/AppText';
+import { Columns } from '../../components/Columns';
+import { Panel } from '../../components/Panel';
+import { ParentScreen } from '../../components/ParentScreen';
+import { useBackButton } from '../../components/useBackButton';
+import { useLayout } from '../../components/useLayout';
+import { colors, spacing } from '../../theme';
+import { ANSWER_LENGTH, AnswerBoxes } from './AnswerBoxes';
+import { Keypad } from './Keypad';
+import { useParentGate } from './useParentGate';
+
+/** Covers its parent view, and grants the parent pass for a right answer. */
+export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { isShort, isNarrow, height } = useLayout();
+  const { challenge, remainingTryCount, lockoutSec, submitAnswer } = useParentGate();
+  const [digits, setDigits] = useState('');
+  const isLocked = lockoutSec > 0;
+  useBackButton(onCancel);
+  // A text field of the covered screen may still hold the keyboard open over the keypad.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  function handleSubmit(): void {
+    if (digits === '') return;
+    submitAnswer(Number(digits));
+    setDigits('');
+  }
+
+  const question = (
+    <Panel contentStyle={styles.panel}>
+      {isLocked ? (
+        <>
+          <AppText variant="figure" color={colors.textDisplay} align="center" aria-live="polite">
+            {t('gate.lockedTitle')}
+          </AppText>
+          <AppText color={colors.textSecondary} align="center">
+            {t('gate.lockedMessage', { count: lockoutSec })}
+          </AppText>
+        </>
+      ) : (
+        <>
+          <AppText
+            aria-live="polite"
+            color={remainingTryCount ? colors.danger : colors.textSecondary}
+            align="center"
+          >
+            {remainingTryCount ? t('gate.wrong', { count: remainingTryCount }) : t('gate.prompt')}
+          </AppText>
+          <AppText
+            testID="gate-sum"
+            variant={isNarrow ? 'figure' : 'title'}
+            color={colors.textDisplay}
+            align="center"
+          >
+            {t('gate.sum', {
+              first: t(`gate.numbers.n${challenge.first}`),
+              second: t(`gate.numbers.n${challenge.second}`),
+            })}
+          </AppText>
+          <AnswerBoxes digits={digits} />
+        </>
+      )}
+    </Panel>
+  );
+  const keypad = (
+    <Keypad
+      disabled={isLocked}
+      onDigit={(digit) => setDigits((typed) => (typed + digit).slice(0, ANSWER_LENGTH))}
+      onDelete={() => setDigits((typed) => typed.slice(0, -1))}
+      onSubmit={handleSubmit}
+    />
+  );
+  const owl = { source: isLocked ? owlAsleep : owlPeeking, width: 160, height: 130, overhang: 10 };
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <ParentScreen
+        title={t('gate.title')}
+        hero={height < 600 ? undefined : [owl]}
+        isFullWidth={isShort}
+        onClose={onCancel}
+      >
+        {isShort ? (
+          <Columns first={question} second={keypad} />
+        ) : (
+          <>
+            {question}
+            {keypad}
+          </>
+        )}
+      </ParentScreen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { minHeight: 140, justifyContent: 'center', gap: spacing.s },
+});

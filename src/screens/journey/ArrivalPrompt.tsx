@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { sizes } from '../../theme';
+import type { Frame } from './journeyLayout';
+
+/** Asks the parent when the app suspects an arrival that it cannot confirm. It lies on the board's lower edge. */
+export function ArrivalPrompt({
+  board,
+  onPress,
+}: {
+  board: Frame;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      style={[
+        styles.prompt,
+        {
+          left: board.left,
+          width: board.width,
+          top: board.top + board.height - sizes.parentTarget * 0.75,
+        },
+      ]}
+    >
+      <Button
+        variant="plain"
+        icon="flag-checkered"
+        label={t('journey.arrivalPrompt')}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { position: 'absolute', alignItems: 'center' } });

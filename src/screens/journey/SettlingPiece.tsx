@@ -1,0 +1,48 @@
+import { useId, type ReactElement } from 'react';
+import { Animated, StyleSheet, type ImageSourcePropType } from 'react-native';
+import Svg, { ClipPath, Defs, Image, Path } from 'react-native-svg';
+import { useAccessibility } from '../../appContext';
+import { useEasedValue } from '../../components/useEasedValue';
+import { PUZZLE_SIZE, PUZZLE_VIEW_BOX, type PuzzlePiece } from '../../content/puzzlePieces';
+import { colors } from '../../theme';
+
+export const SETTLE_DURATION_MS = 600;
+
+interface SettlingPieceProps {
+  piece: PuzzlePiece;
+  image: ImageSourcePropType;
+  size: number;
+}
+
+/** A new piece, which fades in and shrinks into its slot. */
+export function SettlingPiece({ piece, image, size }: SettlingPieceProps): ReactElement {
+  const clipId = useId().replace(/\W/g, '');
+  const { isReduceMotionEnabled } = useAccessibility();
+  const progress = useEasedValue(1, { durationMs: SETTLE_DURATION_MS, from: 0 });
+  const scale = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [isReduceMotionEnabled ? 1 : 1.08, 1],
+  });
+  const transformOrigin = [piece.centerX, piece.centerY]
+    .map((coordinate) => `${Math.round((100 * coordinate) / PUZZLE_SIZE)}%`)
+    .join(' ');
+
+  return (
+    <Animated.View
+      style={[
+        StyleSheet.absoluteFill,
+        { opacity: progress, transformOrigin, transform: [{ scale }] },
+      ]}
+    >
+      <Svg width={size} height={size} viewBox={PUZZLE_VIEW_BOX}>
+        <Defs>
+          <ClipPath id={clipId}>
+            <Path d={piece.outline} />
+          </ClipPath>
+        </Defs>
+        <Image href={image} width={PUZZLE_SIZE} height={PUZZLE_SIZE} clipPath={`url(#${clipId})`} />
+        <Path d={piece.outline} fill="none" stroke={colors.surface} strokeWidth={1.75} />
+      </Svg>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { useEasedValue } from '../../components/useEasedValue';
+import { colors, spacing, tints } from '../../theme';
+
+const MAX_NOTE_COUNT = 10;
+const NOTES_PER_ROW = 5;
+const NOTE_COLORS = [
+  colors.clockWedge,
+  colors.link,
+  colors.success,
+  tints.violet.foreground,
+  colors.buttonPrimaryEdge,
+];
+
+interface SpeechBubbleProps {
+  /** Null shows a loudspeaker: a message is playing. */
+  songCount: number | null;
+  scale: number;
+  /** The side of the bubble from which its tail points down. */
+  tailSide: 'left' | 'right';
+  style: StyleProp<ViewStyle>;
+}
+
+/** The visible counterpart of the voice, and the answer to "How much longer?" as one note a song. */
+export function SpeechBubble({
+  songCount,
+  scale,
+  tailSide,
+  style,
+}: SpeechBubbleProps): ReactElement {
+  const { t } = useTranslation();
+  const opacity = useEasedValue(1, { durationMs: 250, from: 0 });
+  const noteCount = Math.min(songCount ?? 0, MAX_NOTE_COUNT);
+  const iconSize = (noteCount > NOTES_PER_ROW ? 24 : 30) * scale;
+
+  return (
+    <Animated.View
+      accessible={songCount !== null}
+      aria-live="polite"
+      aria-label={songCount === null ? undefined : t('journey.songsLeft', { count: songCount })}
+      testID="speech-bubble"
+      style={[
+        styles.bubble,
+        { opacity, borderRadius: 24 * scale, padding: spacing.s * scale },
+        style,
+      ]}
+    >
+      <View style={[styles.tail, { [tailSide]: 16 * scale }]} />
+      {songCount === null && (
+        <Icon name="speaker-high" size={iconSize} color={colors.textDisplay} />
+      )}
+      <View style={[styles.notes, { maxWidth: Math.ceil(iconSize * NOTES_PER_ROW) + 1 }]}>
+        {Array.from({ length: noteCount }, (_, index) => (
+          <Icon
+            key={index}
+            name="music-note"
+            size={iconSize}
+            color={NOTE_COLORS[index % NOTE_COLORS.length]}
+          />
+        ))}
+      </View>
+      {songCount !== null && songCount > MAX_NOTE_COUNT && (
+        <Icon name="plus" size={iconSize} color={colors.textDisplay} />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  tail: {
+    position: 'absolute',
+    bottom: -5,
+    width: 14,
+    height: 14,
+    borderRadius: 3,
+    backgroundColor: colors.surface,
+    transform: [{ rotate: '45deg' }],
+  },
+  notes: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEasedValue } from '../../components/useEasedValue';
+import { useLayout } from '../../components/useLayout';
+import { colors, radii, spacing } from '../../theme';
+
+const WIDE_SHEET_WIDTH = 760;
+
+interface SheetProps {
+  header: ReactNode;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A card over the dimmed screen: at the bottom of a phone, in the middle of a tablet. */
+export function Sheet({ header, onDismiss, children }: SheetProps): ReactElement {
+  const { insets, isTablet, isNarrow } = useLayout();
+  const opacity = useEasedValue(1, { durationMs: 250, from: 0 });
+  const margin = { paddingHorizontal: isNarrow ? spacing.m : spacing.margin };
+
+  return (
+    <Animated.View
+      onAccessibilityEscape={onDismiss}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.scrim,
+        isTablet && styles.centeredScrim,
+        {
+          opacity,
+          paddingTop: insets.top + spacing.s,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <Pressable
+        accessible={false}
+        aria-hidden
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.sheet, isTablet && styles.centeredSheet]}>
+        <View style={[styles.header, margin]}>{header}</View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={[
+            margin,
+            { paddingBottom: Math.max(insets.bottom, spacing.margin) },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centeredScrim: { justifyContent: 'center', paddingBottom: spacing.xl },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: WIDE_SHEET_WIDTH,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.board,
+    borderTopRightRadius: radii.board,
+    backgroundColor: colors.background,
+  },
+  centeredSheet: { width: '94%', borderRadius: radii.board },
+  header: { paddingTop: spacing.l, paddingBottom: spacing.m },
+  scroll: { flexGrow: 0 },
+});

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import timerFriends from '../../../assets/images/characters/timer-friends.webp';
+import { useRuntime, useStoredData } from '../../appContext';
+import { AppText } from '../../components/AppText';
+import { ChildLockReminder } from '../../components/ChildLockReminder';
+import { ChoiceTiles } from '../../components/ChoiceTiles';
+import { Columns } from '../../components/Columns';
+import { DashedRule } from '../../components/DashedRule';
+import { Panel } from '../../components/Panel';
+import { ParentScreen } from '../../components/ParentScreen';
+import { Section } from '../../components/Section';
+import { StartTripButton } from '../../components/StartTripButton';
+import { TripSummary } from '../../components/TripSummary';
+import { parseTimerMinutes } from '../../domain/timerDuration';
+import { MAX_TIMER_MIN, MIN_TIMER_MIN } from '../../domain/trip/limits';
+import type { ScreenProps } from '../../routes';
+import { colors } from '../../theme';
+import { MinuteStepper } from './MinuteStepper';
+import { QuickPicks } from './QuickPicks';
+
+const HERO = [{ source: timerFriends, width: 240, height: 120, overhang: 2 }];
+const LIMITS = { min: MIN_TIMER_MIN, max: MAX_TIMER_MIN };
+const INITIAL_MINUTES = 30;
+
+export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
+  const { t } = useTranslation();
+  const { tripController } = useRuntime();
+  const place = useStoredData().places.find(({ id }) => id === route.params.placeId) ?? null;
+  const [text, setText] = useState(String(INITIAL_MINUTES));
+  const minutes = parseTimerMinutes(text);
+  const startTrip =
+    minutes === null ? undefined : (): void => tripController.startTimerTrip(minutes, place);
+
+  return (
+    <ParentScreen
+      title={t('timer.title')}
+      hero={HERO}
+      isFullWidth
+      footer={<StartTripButton startTrip={startTrip} />}
+    >
+      <Columns
+        first={
+          <>
+            <Panel>
+              <MinuteStepper text={text} onChangeText={setText} />
+              <DashedRule />
+              {minutes === null ? (
+                <AppText role="alert" variant="strong" color={colors.danger} align="center">
+                  {t('timer.rangeError', LIMITS)}
+                </AppText>
+              ) : (
+                <TripSummary durationSec={minutes * 60} />
+              )}
+            </Panel>
+            <Section title={t('timer.quickPicks')} note={t('timer.range', LIMITS)}>
+              <QuickPicks selectedMinutes={minutes} onPick={(picked) => setText(String(picked))} />
+            </Section>
+            <AppText color={colors.textSecondary} align="center">
+              {t('timer.note')}
+            </AppText>
+          </>
+        }
+        second={
+          <>
+            <ChoiceTiles />
+            <ChildLockReminder />
+          </>
+        }
+      />
+    </ParentScreen>
+  );
+}
