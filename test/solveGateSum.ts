@@ -6,7 +6,7 @@ const OPERANDS = [11, 12, 13, 14, 15, 16, 17, 18, 19] as const;
 export function solveGateSum(t: TFunction, sumText: string): number {
   for (const first of OPERANDS) {
     for (const second of OPERANDS) {
-      const words = { first: t(`gate.numbers.${first}`), second: t(`gate.numbers.${second}`) };
+      const words = { first: t(`gate.numbers.n${first}`), second: t(`gate.numbers.n${second}`) };
       if (t('gate.sum', words) === sumText) return first + second;
     }
   }

@@ -9,6 +9,9 @@ import { systemClock } from '../../src/adapters/systemClock';
 import { migrateDatabase } from '../../src/storage/migrations';
 import type { StorageContext } from '../../src/storage/sql';
 
+/** react-native-web logs this for each use of Android's back button API. */
+const BACK_HANDLER_MESSAGE = 'BackHandler is not supported on web and should not be used.';
+
 export type Seed = (context: StorageContext) => void;
 
 export interface OpenedApp {
@@ -37,9 +40,16 @@ export async function openApp(
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (message.type() === 'error') errors.push(message.text());
+    const text = message.text();
+    if (message.type() === 'error' && text !== BACK_HANDLER_MESSAGE) errors.push(text);
   });
   await page.goto(url);
+  try {
+    await page.waitForFunction(() => (frames[0] ?? window).simulator !== undefined);
+  } catch (cause) {
+    await page.close();
+    throw new Error(`The app at ${url} did not launch: ${errors.join('\n')}`, { cause });
+  }
   return { page, errors };
 }
 
