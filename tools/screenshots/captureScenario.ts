@@ -7,7 +7,7 @@ import type { Scenario } from './scenario';
 
 /** Longer than a screen's cross-fade and the safe-area provider's update. */
 const SETTLE_DELAY_MS = 350;
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 60_000;
 
 export interface CaptureOptions {
   browser: Browser;
