@@ -1,5 +1,9 @@
+import { createFakePlaceService } from '../../dev/standIns/fakePlaceService';
+import { createSimulatedDevice } from '../../dev/standIns/simulatedDevice';
 import { createStorageContext } from '../../test/settings/createStorageContext';
 import { MAX_PLACE_COUNT } from '../domain/place';
+import { createQueryClient } from '../trip/backendQueries';
+import { createTripController } from '../trip/tripController';
 import {
   deletePlace,
   listPlaces,
@@ -56,6 +60,17 @@ test('a place past the limit evicts the least recently used one', async () => {
 test('a favourite is never evicted', async () => {
   const context = await createStorageContext();
   setPlaceKind(context, fillToLimit(context), 'favorite');
+  savePlace(context, createPoint(99));
+  expect(listLabels(context).slice(-2)).toEqual(['Place 2', 'Place 0']);
+});
+
+test("the open trip's place is never evicted", async () => {
+  const context = await createStorageContext();
+  fillToLimit(context);
+  const device = createSimulatedDevice(context.clock, createFakePlaceService());
+  const controller = createTripController({ ...context, ...device }, createQueryClient());
+  controller.startTimerTrip(10, listPlaces(context).at(-1) ?? null);
+  controller.dispose();
   savePlace(context, createPoint(99));
   expect(listLabels(context).slice(-2)).toEqual(['Place 2', 'Place 0']);
 });

@@ -35,8 +35,6 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
   const [isSaving, setIsSaving] = useState(false);
 
   useEffect(() => {
-    // iOS would take a drag to the right as a swipe back.
-    navigation.setOptions({ gestureEnabled: false });
     return navigation.addListener('beforeRemove', () => {
       photoLibrary
         .discardPhoto(photo)

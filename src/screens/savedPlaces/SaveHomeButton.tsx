@@ -8,10 +8,20 @@ import { ProblemDialog } from '../../components/pickers/ProblemDialog';
 import { useStoreWriter } from '../../components/useStoreWriter';
 import type { LocationFix } from '../../domain/locationFix';
 import { isAccurateFix } from '../../domain/trip/fixes';
+import type { LocationService, Services } from '../../services';
 import { saveHome } from '../../storage/places';
 import { getCurrentPosition } from '../../trip/currentPosition';
 
 type Problem = 'denied' | 'approximate' | 'noFix';
+
+/** Skips the coarse fixes that come first: no trip would arrive at a home that is far off. */
+function getAccuratePosition({ location, clock }: Services): Promise<LocationFix | null> {
+  const watchPosition: LocationService['watchPosition'] = (listener) =>
+    location.watchPosition((fix) => {
+      if (isAccurateFix(fix)) listener(fix);
+    });
+  return getCurrentPosition({ location: { ...location, watchPosition }, clock });
+}
 
 export function SaveHomeButton(): ReactElement {
   const { t } = useTranslation(['settings', 'app']);
@@ -35,9 +45,8 @@ export function SaveHomeButton(): ReactElement {
     if (permission === 'approximate') return setProblem('approximate');
     if (permission !== 'precise') return setProblem('denied');
 
-    const fix = await getCurrentPosition(services);
-    // A trip would never arrive at a home that is further off than the arrival radius.
-    if (!fix || !isAccurateFix(fix)) return setProblem('noFix');
+    const fix = await getAccuratePosition(services);
+    if (!fix) return setProblem('noFix');
     if (hasHome) setUnconfirmedFix(fix);
     else storeHome(fix);
   }

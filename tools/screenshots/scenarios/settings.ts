@@ -28,7 +28,7 @@ function createScenario(name: string, steps: Step[], options?: Partial<Scenario>
 
 /** A label that names a slot matches the last slot that has it. */
 function getText(app: AppDriver, key: TextKey): string {
-  return app.t(key, { ns: 'settings', slot: '' });
+  return app.t(key, { ns: 'settings', replace: { slot: '' } });
 }
 
 function pressText(key: TextKey): Step {
@@ -72,7 +72,7 @@ const pickCorruptFile: Step = (app) => pickPhotoFile(app, Buffer.from('not an im
 const clearName: Step = (app) =>
   app.getControl(getText(app, 'places.nameLabel'), 'textbox').fill('');
 const waitForSpeech: Step = (app) =>
-  app.waitForText(app.t('settings:recorder.recording', { seconds: 2, max: 8 }));
+  app.waitForText(app.t('recorder.recording', { ns: 'settings', seconds: 2, max: 8 }));
 const denyMicrophone: Step = ({ page }) =>
   page.evaluate(`navigator.mediaDevices.getUserMedia = () =>
     Promise.reject(new DOMException('Permission denied', 'NotAllowedError'))`);
