@@ -17,8 +17,10 @@ export async function renderApp(prepare?: (services: TestServices) => void): Pro
 /** Kills the app and, `closedSec` later, launches it on the same device and database. */
 export async function relaunchApp(services: TestServices, closedSec = 0): Promise<void> {
   await screen.unmount();
+  const launchTimeMs = Date.now() + closedSec * 1000;
+  // Also resets the monotonic clock, as a new process does.
   jest.clearAllTimers();
-  jest.advanceTimersByTime(closedSec * 1000);
+  jest.setSystemTime(launchTimeMs);
   await launchApp(services);
 }
 

@@ -7,6 +7,7 @@ import { homeScenarios } from './home';
 import { journeyScenarios } from './journey';
 import { parentMenuScenarios } from './parentMenu';
 import { searchScenarios } from './search';
+import { settingsScenarios } from './settings';
 import { timerScenarios } from './timer';
 import { tripPreviewScenarios } from './tripPreview';
 
@@ -21,4 +22,5 @@ export const ALL_SCENARIOS: Scenario[] = [
   ...arrivalScenarios,
   ...albumScenarios,
   ...crashScenarios,
+  ...settingsScenarios,
 ];
