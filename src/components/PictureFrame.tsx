@@ -36,7 +36,6 @@ export function PictureFrame({
           height: pictureSize,
           overflow: 'hidden',
           borderRadius: radius - (size - pictureSize) / 2,
-          backgroundColor: colors.slotEmpty,
         }}
       >
         {children}

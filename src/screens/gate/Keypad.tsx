@@ -29,7 +29,7 @@ export function Keypad({ disabled, onDigit, onDelete, onSubmit }: KeypadProps): 
     disabled,
     radius: radii.card,
     style: styles.key,
-    faceStyle: [styles.keyFace, { height: isCompact ? sizes.parentTarget : sizes.childTarget }],
+    faceStyle: styles.keyFace,
   };
 
   function renderDigit(digit: string): ReactElement {
@@ -41,7 +41,7 @@ export function Keypad({ disabled, onDigit, onDelete, onSubmit }: KeypadProps): 
   }
 
   return (
-    <View style={[gap, disabled && styles.disabled]}>
+    <View style={[styles.keypad, gap, disabled && styles.disabled]}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits.join()} style={styles.row}>
           {digits.map(renderDigit)}
@@ -73,8 +73,9 @@ export function Keypad({ disabled, onDigit, onDelete, onSubmit }: KeypadProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.s },
+  keypad: { flexGrow: 1, maxHeight: 380 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.s },
   key: { flex: 1 },
-  keyFace: { alignItems: 'center', justifyContent: 'center' },
+  keyFace: { minHeight: sizes.parentTarget, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.4 },
 });

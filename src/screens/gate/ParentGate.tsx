@@ -32,7 +32,7 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
   }
 
   const question = (
-    <Panel contentStyle={styles.panel}>
+    <Panel contentStyle={[styles.panel, height >= 700 && styles.tallPanel]}>
       {isLocked ? (
         <>
           <AppText variant="figure" color={colors.textDisplay} align="center" aria-live="polite">
@@ -99,5 +99,6 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: 140, justifyContent: 'center', gap: spacing.s },
+  panel: { minHeight: 152, justifyContent: 'center', gap: spacing.s },
+  tallPanel: { minHeight: 204, gap: spacing.m, paddingTop: spacing.xl },
 });

@@ -12,8 +12,8 @@ import { colors } from '../../theme';
 const SCENERY = { width: 1400, height: 330 };
 const CAR = { width: 320, height: 240, bottom: 54 };
 const VISIBLE_WIDTH = 390;
-const WORDMARK_BOTTOM = 300;
-const WORDMARK_HEIGHT = 100;
+const WORDMARK_BOTTOM = 312;
+const WORDMARK_HEIGHT = 92;
 export const HERO_ASPECT_RATIO = VISIBLE_WIDTH / (WORDMARK_BOTTOM + WORDMARK_HEIGHT);
 
 interface HomeHeroProps {

@@ -31,7 +31,7 @@ export function HomeScreen(): ReactElement {
 function PortraitHome(): ReactElement {
   const { width, height, insets, isNarrow, isTablet } = useLayout();
   const margin = isNarrow ? spacing.m : spacing.margin;
-  const topMargin = isTablet ? 60 : 36;
+  const topMargin = isNarrow || isTablet ? 52 : 36;
   const heroHeight = Math.min(width / HERO_ASPECT_RATIO + topMargin, (height - insets.top) * 0.55);
 
   return (
@@ -63,7 +63,7 @@ function LandscapeHome(): ReactElement {
   return (
     <View style={styles.landscape}>
       <View style={styles.landscapeHero}>
-        <HomeHero width={heroWidth} height={height} topMargin={insets.top + spacing.l} />
+        <HomeHero width={heroWidth} height={height} topMargin={insets.top + sizes.parentTarget} />
         <HomeButtons
           style={{
             top: insets.top + spacing.m,

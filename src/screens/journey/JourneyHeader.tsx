@@ -38,7 +38,7 @@ export function JourneyHeader({
   const clockSize = Math.min(frame.height * 0.86, frame.width * 0.33);
   const digitsWidth = frame.width - clockSize - sizes.parentCorner - spacing.s;
   const fontSize = Math.min(
-    clockSize * 0.96,
+    clockSize * 0.92,
     digitsWidth / (Math.max(2, digits.length) * DIGIT_WIDTH),
   );
 
@@ -101,7 +101,8 @@ const styles = StyleSheet.create({
     gap: spacing.s,
     marginBottom: spacing.xs,
   },
-  digits: { flexShrink: 0 },
+  // The margin keeps the digits clear of the status icons above them.
+  digits: { flexShrink: 0, marginTop: spacing.m, marginBottom: -spacing.m },
   pauseDisc: {
     marginLeft: spacing.l,
     borderRadius: radii.round,

@@ -6,23 +6,19 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RaisedPressable } from '../../components/RaisedPressable';
 import { Section } from '../../components/Section';
+import { useLayout } from '../../components/useLayout';
 import { colors, sizes, spacing } from '../../theme';
 
-const VISIBLE_ENTRY_COUNT = 6;
-
-export function RecentSearches({
-  onPick,
-}: {
-  onPick: (query: string) => void;
-}): ReactElement | null {
+export function RecentSearches({ onPick }: { onPick: (query: string) => void }): ReactElement {
   const { t } = useTranslation();
   const { searchEntries } = useStoredData();
-  if (searchEntries.length === 0) return null;
+  // In one column, more entries would push the saved places off the screen.
+  const visibleEntryCount = useLayout().isWide ? 10 : 4;
 
   return (
     <Section title={t('search.recentSearches')}>
       <View style={styles.chips}>
-        {searchEntries.slice(0, VISIBLE_ENTRY_COUNT).map(({ id, query }) => (
+        {searchEntries.slice(0, visibleEntryCount).map(({ id, query }) => (
           <RaisedPressable
             key={id}
             aria-label={query}

@@ -1,20 +1,22 @@
 import type { Coordinates } from '@child-travel-time/contract/coordinates';
-import { getDistance } from 'geolib';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStoredData } from '../../appContext';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ListPanel } from '../../components/ListPanel';
-import { PlaceRow } from '../../components/PlaceRow';
+import { Columns } from '../../components/Columns';
 import { Section } from '../../components/Section';
 import { StateMessage } from '../../components/StateMessage';
+import { useLayout } from '../../components/useLayout';
 import { sortPinnedFirst, type LabelledPoint, type Place } from '../../domain/place';
-import { formatDistance } from '../../i18n/formatters';
 import { colors } from '../../theme';
 import { LoadingRows } from './LoadingRows';
+import { PlaceList } from './PlaceList';
 import { RecentSearches } from './RecentSearches';
 import type { PlaceSearch } from './usePlaceSearch';
+
+/** A wide screen continues the results in a second column after this many. */
+const COLUMN_RESULT_COUNT = 5;
 
 interface SearchContentProps {
   search: PlaceSearch;
@@ -32,60 +34,54 @@ export function SearchContent({
   onPickPlace,
   onPickQuery,
 }: SearchContentProps): ReactElement {
-  const { t, i18n } = useTranslation();
-  const { places, preferences } = useStoredData();
-  const hasPlaces = places.length > 0;
+  const { t } = useTranslation();
+  const { places, searchEntries } = useStoredData();
+  const { isWide } = useLayout();
 
-  function describeDistance(point: Coordinates): string | undefined {
-    return position
-      ? formatDistance(i18n, getDistance(position, point), preferences.unit)
-      : undefined;
+  function addSavedPlaces(content: ReactElement): ReactElement {
+    if (places.length === 0) return content;
+    return (
+      <Columns
+        first={content}
+        second={
+          <Section title={t('search.savedPlaces')}>
+            <PlaceList points={sortPinnedFirst(places)} position={position} onPick={onPickPlace} />
+          </Section>
+        }
+      />
+    );
   }
 
-  const savedPlaces = hasPlaces && (
-    <Section title={t('search.savedPlaces')}>
-      <ListPanel>
-        {sortPinnedFirst(places).map((place) => (
-          <PlaceRow
-            key={place.id}
-            place={place}
-            distanceText={describeDistance(place)}
-            onPress={() => onPickPlace(place)}
-          />
-        ))}
-      </ListPanel>
-    </Section>
-  );
+  function renderResults(results: LabelledPoint[]): ReactElement {
+    return <PlaceList points={results} position={position} onPick={onPickResult} />;
+  }
 
   switch (search.status) {
     case 'idle':
-      return (
-        <>
+      return addSavedPlaces(
+        searchEntries.length > 0 ? (
           <RecentSearches onPick={onPickQuery} />
-          {savedPlaces || (
-            <StateMessage
-              illustration="searchPrompt"
-              title={t('search.promptTitle')}
-              message={t('search.promptMessage')}
-            />
-          )}
-        </>
+        ) : (
+          <StateMessage
+            illustration="searchPrompt"
+            title={t('search.promptTitle')}
+            message={t('search.promptMessage')}
+          />
+        ),
       );
     case 'loading':
       return <LoadingRows />;
     case 'found':
       return (
         <>
-          <ListPanel>
-            {search.results.map((result) => (
-              <PlaceRow
-                key={`${result.label} ${result.lat} ${result.lon}`}
-                place={result}
-                distanceText={describeDistance(result)}
-                onPress={() => onPickResult(result)}
-              />
-            ))}
-          </ListPanel>
+          {isWide && search.results.length > COLUMN_RESULT_COUNT ? (
+            <Columns
+              first={renderResults(search.results.slice(0, COLUMN_RESULT_COUNT))}
+              second={renderResults(search.results.slice(COLUMN_RESULT_COUNT))}
+            />
+          ) : (
+            renderResults(search.results)
+          )}
           <AppText variant="small" color={colors.textSecondary} align="center">
             {t('common.mapCredit')}
           </AppText>
@@ -100,35 +96,29 @@ export function SearchContent({
         />
       );
     case 'offline':
-      return (
-        <>
-          <StateMessage
-            illustration="offline"
-            title={t('search.offlineTitle')}
-            message={
-              hasPlaces ? t('search.offlineMessage') : t('search.offlineWithoutPlacesMessage')
-            }
-          />
-          {savedPlaces}
-        </>
+      return addSavedPlaces(
+        <StateMessage
+          illustration="offline"
+          title={t('search.offlineTitle')}
+          message={
+            places.length > 0 ? t('search.offlineMessage') : t('search.offlineWithoutPlacesMessage')
+          }
+        />,
       );
     case 'failed':
-      return (
-        <>
-          <StateMessage
-            illustration="serverError"
-            title={t('search.errorTitle')}
-            message={t('search.errorMessage')}
-          >
-            <Button
-              variant="plain"
-              icon="arrow-clockwise"
-              label={t('common.tryAgain')}
-              onPress={search.retry}
-            />
-          </StateMessage>
-          {savedPlaces}
-        </>
+      return addSavedPlaces(
+        <StateMessage
+          illustration="serverError"
+          title={t('search.errorTitle')}
+          message={t('search.errorMessage')}
+        >
+          <Button
+            variant="plain"
+            icon="arrow-clockwise"
+            label={t('common.tryAgain')}
+            onPress={search.retry}
+          />
+        </StateMessage>,
       );
   }
 }

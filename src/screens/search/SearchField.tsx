@@ -5,6 +5,7 @@ import { ActivityIndicator, Pressable, StyleSheet, TextInput } from 'react-nativ
 import { useFontStyle } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { RaisedSurface } from '../../components/RaisedSurface';
+import { useLayout } from '../../components/useLayout';
 import { colors, sizes, spacing } from '../../theme';
 
 interface SearchFieldProps {
@@ -21,6 +22,7 @@ export function SearchField({
   onChangeText,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   // A line height misplaces the text of a single-line input on iOS.
   const { fontFamily, fontSize } = useFontStyle('rowTitle');
   return (
@@ -38,7 +40,7 @@ export function SearchField({
         aria-label={t('search.fieldLabel')}
         value={text}
         onChangeText={onChangeText}
-        placeholder={t('search.placeholder')}
+        placeholder={isLargeText ? t('search.fieldLabel') : t('search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.link}
         maxLength={MAX_QUERY_LENGTH}

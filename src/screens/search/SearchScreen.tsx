@@ -54,6 +54,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
     <ParentScreen
       title={t('search.title')}
       hero={HERO}
+      isFullWidth
       footer={
         purpose === 'newTrip' && (
           <Button

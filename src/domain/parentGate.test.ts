@@ -1,0 +1,43 @@
+import { addWrongAnswer, getAnswer, getLockoutSec, NO_ATTEMPTS, pickChallenge } from './parentGate';
+
+const NOW_MS = 1_800_000_000_000;
+
+function answerWrongly(answerCount) {
+  return Array.from({ length: answerCount }).reduce(
+    (attempts) => addWrongAnswer(attempts, NOW_MS),
+    NO_ATTEMPTS,
+  );
+}
+
+test('the challenges range from 11 + 11 to 19 + 19', () => {
+  expect([pickChallenge(0), pickChallenge(0.9999)]).toEqual([
+    { first: 11, second: 11 },
+    { first: 19, second: 19 },
+  ]);
+});
+
+test('the next challenge has another answer, even for the same random value', () => {
+  const challenge = pickChallenge(0.5);
+
+  expect(getAnswer(pickChallenge(0.5, challenge))).not.toBe(getAnswer(challenge));
+});
+
+test('two wrong answers leave the gate unlocked', () => {
+  expect(getLockoutSec(answerWrongly(2), NOW_MS)).toBe(0);
+});
+
+test.each([
+  [0, 30],
+  [29_999, 1],
+  [30_000, 0],
+])('%i ms after the third wrong answer the lockout is %i s', (elapsedMs, expectedSec) => {
+  expect(getLockoutSec(answerWrongly(3), NOW_MS + elapsedMs)).toBe(expectedSec);
+});
+
+test('a wall clock set back does not lengthen the lockout', () => {
+  expect(getLockoutSec(answerWrongly(3), NOW_MS - 3_600_000)).toBe(0);
+});
+
+test('the count of wrong answers starts again after a lockout', () => {
+  expect(getLockoutSec(answerWrongly(4), NOW_MS)).toBe(0);
+});
