@@ -14,6 +14,19 @@ const BODY_LIMIT_BYTES = 4096;
 const REQUEST_TIMEOUT_MS = 10_000;
 const RATE_LIMIT_CLIENT_COUNT = 100_000;
 
+/** Closing waits for open connections, so one that is busy now must not be kept alive after. */
+function disableKeepAliveOnClose(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) {
+      reply.header('Connection', 'close');
+    }
+  });
+}
+
 export async function buildApp(
   config: Config,
   engines: Engines,
@@ -35,6 +48,7 @@ export async function buildApp(
   });
   app.addHook('onResponse', logResponse);
   app.addHook('onClose', () => engines.close());
+  disableKeepAliveOnClose(app);
 
   await app.register(swagger, OPENAPI_OPTIONS);
   await app.register(rateLimit, {

@@ -10,6 +10,8 @@ import type { Bounds } from './shapes';
 // Municipalities have admin_level 7 or 8 in most countries.
 export const MIN_MUNICIPALITY_LEVEL = 7;
 const MIN_DISTRICT_LEVEL = 9;
+const STATE_LEVEL = 4;
+const COUNTRY_LEVEL = 2;
 
 interface NamedArea {
   name: string;
@@ -31,8 +33,10 @@ export interface Settlement extends NamedArea, Coordinates {
 export interface Location {
   town: string | null;
   district: string | null;
-  /** The smallest area around the town that has another name. */
-  region: string | null;
+  /** The smallest area around the town. */
+  county: string | null;
+  /** The state or, where there is none, the country. */
+  state: string | null;
   localityNames: string[];
   regionNames: string[];
 }
@@ -104,19 +108,22 @@ export function createGazetteer(boundaries: Boundary[], settlements: Settlement[
       // A large city is often a county or state of its own.
       largerAreas.find(
         ({ level, name }) =>
-          level > 2 && nearbySettlements.some((other) => other.isTown && other.name === name),
+          level > COUNTRY_LEVEL &&
+          nearbySettlements.some((other) => other.isTown && other.name === name),
       ) ??
       postalTown ??
       nearestTown ??
       nearestSettlement ??
       largerAreas[0];
+    const parentAreas = largerAreas.filter(({ name }) => name !== town?.name);
     const district = districts[0] ?? nearestSettlement;
     const hasOwnBoundary =
       nearestTown !== undefined && town !== nearestTown && settlementsWithBoundary.has(nearestTown);
     return {
       town: town?.name ?? null,
       district: district?.name ?? null,
-      region: largerAreas.find(({ name }) => name !== town?.name)?.name ?? null,
+      county: parentAreas[0]?.name ?? null,
+      state: parentAreas.find(({ level }) => level <= STATE_LEVEL)?.name ?? null,
       localityNames: listNames([
         town,
         postalTown,

@@ -43,7 +43,11 @@ async function addCoverage(client: ClientBase, polygon: Polygon): Promise<void> 
 async function readBoundaries(client: ClientBase): Promise<(Boundary & AreaElement)[]> {
   const boundaries = [];
   for await (const elements of readElements(client, 'boundary')) {
-    for (const { tags, lines } of elements.filter((element) => isClosed(element.lines))) {
+    // The hole of a neighbouring area is a closed ring too, so every way must be present.
+    const completeElements = elements.filter(
+      ({ lines, hasAllWays }) => hasAllWays && isClosed(lines),
+    );
+    for (const { tags, lines } of completeElements) {
       const polygon = new Polygon(lines);
       await addCoverage(client, polygon);
       const level = Number(tags.admin_level);
@@ -86,16 +90,16 @@ function createAreaPlace(
   level = Infinity,
 ): NewPlace {
   const location = gazetteer.locate(position, tags);
-  const parentName = location.town === tags.name ? location.region : location.town;
+  // The town at the centre of a county or state is not its parent.
+  const isTownOrLarger = location.town === tags.name || level < MIN_MUNICIPALITY_LEVEL;
   return {
     ...position,
     kind: 'settlement',
     importance: getSettlementImportance(tags),
     name: tags.name ?? null,
     street: null,
-    district: null,
-    // The town at the centre of a county or state is not its parent.
-    town: level < MIN_MUNICIPALITY_LEVEL ? null : parentName,
+    district: location.town === tags.name ? location.county : null,
+    town: isTownOrLarger ? location.state : location.town,
     keywords: createKeywords(getNames(tags), location),
   };
 }

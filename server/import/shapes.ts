@@ -1,4 +1,5 @@
 import type { Coordinates } from '@child-travel-time/contract/coordinates';
+import { findMinimum } from '../collections';
 import { getDistanceKm } from '../geometry';
 
 export type Line = [lon: number, lat: number][];
@@ -37,6 +38,17 @@ export function isClosed(lines: Line[]): boolean {
   return openEnds.size === 0;
 }
 
+/** The largest ring of an area of separate rings, whose common centre may lie in none of them. */
+export function getMainPart(lines: Line[]): Line[] {
+  const parts = lines.map((line) => [line]);
+  return (
+    (parts.length > 1 &&
+      parts.every(isClosed) &&
+      findMinimum(parts, (part) => -getDiagonalKm(part))) ||
+    lines
+  );
+}
+
 /** The middle vertex of an open line, or the centre of anything else. */
 export function getPosition(lines: Line[]): Coordinates {
   const vertices = lines.flat();
@@ -44,7 +56,7 @@ export function getPosition(lines: Line[]): Coordinates {
   if (middleVertex && lines.length === 1 && !isClosed(lines)) {
     return { lon: middleVertex[0], lat: middleVertex[1] };
   }
-  const { west, south, east, north } = getBounds(lines);
+  const { west, south, east, north } = getBounds(getMainPart(lines));
   // Seven decimals are OpenStreetMap's own precision.
   const getMean = (first: number, second: number): number =>
     Number(((first + second) / 2).toFixed(7));

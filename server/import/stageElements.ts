@@ -1,4 +1,5 @@
 import type { ClientBase } from 'pg';
+import { removeDuplicates } from '../collections';
 import { insertRows, readBatches } from './batches';
 import {
   cleanTags,
@@ -19,6 +20,8 @@ export interface StagedElement {
   tags: Tags;
   /** One line per way. A node is a line of one point. */
   lines: Line[];
+  /** False when the extract lacks some of the element's ways. */
+  hasAllWays: boolean;
 }
 
 function getRole({ type }: OsmElement, tags: Tags): Role | undefined {
@@ -47,7 +50,9 @@ function getGeometryColumns(element: OsmElement): object {
       return { way_ids: [element.id] };
     case 'relation':
       return {
-        way_ids: element.members.filter(({ type }) => type === 'way').map(({ ref }) => ref),
+        way_ids: removeDuplicates(
+          element.members.filter(({ type }) => type === 'way').map(({ ref }) => ref),
+        ),
       };
   }
 }
@@ -99,7 +104,7 @@ export async function* readElements(
   role: Role,
 ): AsyncGenerator<StagedElement[]> {
   const sql = `
-    SELECT tags, coalesce(node_lines, (
+    SELECT tags, coalesce(cardinality(way_ids), 1) AS "lineCount", coalesce(node_lines, (
       SELECT json_agg((
         SELECT json_agg(ARRAY[lon, lat] ORDER BY node_index)
         FROM unnest(node_ids) WITH ORDINALITY AS way_nodes (id, node_index) JOIN osm_nodes USING (id)
@@ -107,13 +112,17 @@ export async function* readElements(
     ), '[]') AS lines
     FROM osm_elements WHERE role = '${role}'`;
   const batchSize = role === 'boundary' ? 10 : 1000;
-  for await (const rows of readBatches<{ tags: Tags; lines: (Line | null)[] }>(
+  for await (const rows of readBatches<{ tags: Tags; lineCount: number; lines: (Line | null)[] }>(
     client,
     sql,
     batchSize,
   )) {
     yield rows
-      .map(({ tags, lines }) => ({ tags, lines: lines.filter((line) => line !== null) }))
+      .map(({ tags, lines, lineCount }) => ({
+        tags,
+        lines: lines.filter((line) => line !== null),
+        hasAllWays: lines.length === lineCount,
+      }))
       .filter(({ lines }) => lines.length > 0);
   }
 }

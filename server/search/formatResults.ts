@@ -38,18 +38,28 @@ function createResult(ranked: RankedCandidate): Result {
 function isDuplicate(first: Result, second: Result): boolean {
   const [firstName] = first.candidate.keywords.names;
   const [secondName] = second.candidate.keywords.names;
-  const maxDistanceKm = first.candidate.name
-    ? NAMED_DUPLICATE_DISTANCE_KM
-    : UNNAMED_DUPLICATE_DISTANCE_KM;
-  return firstName === secondName && getDistanceKm(first.position, second.position) < maxDistanceKm;
+  if (firstName === undefined || secondName === undefined) {
+    return getDistanceKm(first.position, second.position) < UNNAMED_DUPLICATE_DISTANCE_KM;
+  }
+  return (
+    firstName === secondName &&
+    getDistanceKm(first.position, second.position) < NAMED_DUPLICATE_DISTANCE_KM
+  );
 }
 
-/** The labels that `result` can have, shortest first. */
-function listLabels({ title, candidate: { street, district, town } }: Result): string[] {
+/** The first unused label: the plain one, one with the district, then one with a number. */
+function findUnusedLabel({ title, candidate }: Result, usedLabels: string[]): string | undefined {
+  const { street, district, town, keywords } = candidate;
+  // Two playgrounds on one street are both useful; two stretches of one street are not.
+  const numberedTitles =
+    keywords.categories.length > 0 ? usedLabels.map((_, index) => `${title} (${index + 2})`) : [];
   return [
     [title, street, town],
     [title, street, district, town],
-  ].map((parts) => removeDuplicates(parts.filter((part) => part !== null)).join(', '));
+    ...numberedTitles.map((numberedTitle) => [numberedTitle, street, town]),
+  ]
+    .map((parts) => removeDuplicates(parts.filter((part) => part !== null)).join(', '))
+    .find((label) => !usedLabels.includes(label));
 }
 
 function createFeature({ title, position, candidate }: Result, label: string): Feature {
@@ -64,28 +74,28 @@ function createFeature({ title, position, candidate }: Result, label: string): F
   };
 }
 
-/** Moves a settlement that was typed exactly up to the last listed rank, if it is below it. */
-function promoteExactSettlement(results: Result[], size: number): Result[] {
-  const index = results.findIndex(
+/** Merges duplicates and gives each of up to `size` results a label of its own. */
+export function formatResults(rankedCandidates: RankedCandidate[], size: number): Feature[] {
+  const results: Result[] = [];
+  const features: Feature[] = [];
+  const exactSettlementIndex = rankedCandidates.findIndex(
     ({ candidate, match }) => candidate.kind === 'settlement' && match.isExact,
   );
-  const settlement = results[index];
-  return settlement && index >= size && size > 1
-    ? results.toSpliced(size - 1, 0, settlement)
-    : results;
-}
-
-/** Merges duplicates and gives each result a label of its own. */
-export function formatResults(rankedCandidates: RankedCandidate[], size: number): Feature[] {
-  const labels = new Map<Result, string>();
-  for (const result of rankedCandidates.map(createResult)) {
-    const usedLabels = [...labels.values()];
-    const label = listLabels(result).find((candidate) => !usedLabels.includes(candidate));
-    if (label !== undefined && ![...labels.keys()].some((other) => isDuplicate(other, result))) {
-      labels.set(result, label);
+  for (const [index, ranked] of rankedCandidates.entries()) {
+    // However far away it is, a town that was typed exactly gets at least the last rank.
+    const isLastRankReserved = size > 1 && index < exactSettlementIndex;
+    if (features.length >= (isLastRankReserved ? size - 1 : size)) {
+      continue;
+    }
+    const result = createResult(ranked);
+    const label = findUnusedLabel(
+      result,
+      features.map(({ properties }) => properties.label),
+    );
+    if (label !== undefined && !results.some((other) => isDuplicate(other, result))) {
+      results.push(result);
+      features.push(createFeature(result, label));
     }
   }
-  return promoteExactSettlement([...labels.keys()], size)
-    .slice(0, size)
-    .map((result) => createFeature(result, labels.get(result) ?? result.title));
+  return features;
 }

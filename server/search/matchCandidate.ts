@@ -11,7 +11,7 @@ const COSTS = {
   alternativeName: 0.05,
 };
 
-// A token of two words is preferred even when it is unfinished or a category.
+// A token of more words is preferred even when it is unfinished or a category.
 const LONGER_TOKEN_BONUS = 0.35;
 
 export interface TextMatch {

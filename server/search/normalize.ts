@@ -24,6 +24,9 @@ const OPTIONAL_MARKS =
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 const POSSESSIVE_APOSTROPHE = /['’‘`ʼ](?=s(?!\p{L}))/gu;
 
+// Shorter runs of letters belong to codes, such as "A1" and "SW1A".
+const MISSING_SPACE_BEFORE_NUMBER = /(?<=\p{L}{3})(?=\d)/gu;
+
 // Scripts without spaces are split into characters, so a search can start anywhere in a name.
 const UNSPACED_SCRIPTS = ['Han', 'Hiragana', 'Katakana', 'Thai', 'Lao', 'Khmer', 'Myanmar']
   .map((script) => `\\p{sc=${script}}`)
@@ -42,6 +45,7 @@ export function splitWords(text: string): string[] {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(OPTIONAL_MARKS, '')
     .replace(POSSESSIVE_APOSTROPHE, '')
+    .replace(MISSING_SPACE_BEFORE_NUMBER, ' ')
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
   return plainText.match(WORD) ?? [];
 }

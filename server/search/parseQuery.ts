@@ -6,6 +6,7 @@ import {
 import { getHouseNumberKey, joinWords, splitWords } from './normalize';
 
 const MAX_WORD_COUNT = 20;
+const MAX_JOINED_WORD_COUNT = 3;
 const MAX_CATEGORY_WORD_COUNT = 4;
 
 // Words that a query may contain although the place's name does not.
@@ -79,8 +80,8 @@ export function parseQuery(text: string): Query {
   return {
     words,
     tokens: [
-      // Spans of two words let "Übersee Museum" find "Überseemuseum".
-      ...listSpans(words, 2).flatMap((span) => listWordTokens(words, span)),
+      // Spans of several words let "Übersee Museum" find "Überseemuseum".
+      ...listSpans(words, MAX_JOINED_WORD_COUNT).flatMap((span) => listWordTokens(words, span)),
       ...listSpans(words, MAX_CATEGORY_WORD_COUNT).flatMap((span) =>
         listCategoryTokens(words, span),
       ),

@@ -1,4 +1,5 @@
 import { searchResponseSchema, type SearchResponse } from '@child-travel-time/contract/search';
+import { ApiError } from '../apiError';
 import { ENGINE_TIMEOUT_MS, type SearchEngine, type SearchRequest } from '../engineTypes';
 import { assertSuccess } from '../upstream';
 
@@ -13,10 +14,10 @@ export function createPeliasSearch(baseUrl: string): SearchEngine {
     const response = await fetch(`${baseUrl}/v1/autocomplete?${parameters}`, {
       signal: AbortSignal.timeout(ENGINE_TIMEOUT_MS),
     });
-    // The parameters are validated, so a 400 means that `text` has nothing to search for.
+    // The other parameters are already validated, so a 400 concerns `text`.
     if (response.status === 400) {
       await response.body?.cancel();
-      return { type: 'FeatureCollection', features: [] };
+      throw new ApiError('invalid_request', 'text: the search engine rejected the value.');
     }
     await assertSuccess(response);
     return searchResponseSchema.parse(await response.json());
