@@ -6,6 +6,10 @@ const MAX_BYTECODE_SIZE_BYTES = 4_000_000;
 const EXAMPLE_BUILD_CONFIG = { BACKEND_URL: 'https://backend.example', API_KEY: 'example-key' };
 const DEVELOPMENT_MODULE = /^(dev|test|tools|server)\/|node_modules\/(react-native-web|sql\.js)\//;
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 export interface ReleaseBundle {
   code: string;
   /** Relative to the repository root. */
@@ -46,10 +50,12 @@ export function buildReleaseBundle(platform: Platform, outputDirectory: string):
   const hermesOptions = ['-emit-binary', '-O', '-output-source-map', '-w'];
   runProgram(getHermesCompilerPath(), [...hermesOptions, '-out', bytecodePath, bundlePath]);
 
-  const { sources } = JSON.parse(readText(sourceMapPath)) as { sources: string[] };
+  const { sections } = JSON.parse(readText(sourceMapPath)) as IndexSourceMap;
   return {
     code: readText(bundlePath),
-    modulePaths: sources.map((source) => path.relative('.', source)),
+    modulePaths: sections
+      .flatMap(({ map }) => map.sources)
+      .map((source) => path.relative('.', source)),
     bytecodeSizeBytes: statSync(bytecodePath).size,
   };
 }
