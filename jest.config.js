@@ -10,4 +10,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
   setupFiles: ['<rootDir>/test/setup.js'],
   testTimeout: 30_000,
+  // The default leaves a core idle, which on two cores doubles the run time.
+  maxWorkers: '100%',
 };

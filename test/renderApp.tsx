@@ -29,7 +29,7 @@ export async function advanceTime(durationSec: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationSec * 1000));
 }
 
-async function launchApp(services: TestServices): Promise<void> {
+export async function launchApp(services: TestServices): Promise<void> {
   await render(<App services={services} />);
   await advanceTime(0);
 }

@@ -12,6 +12,9 @@ import type { StorageContext } from '../../src/storage/sql';
 /** react-native-web logs this for each use of Android's back button API. */
 const BACK_HANDLER_MESSAGE = 'BackHandler is not supported on web and should not be used.';
 
+/** Allows for Vite's first dependency bundling, and for a whole trip, on a slow machine. */
+const TIMEOUT_MS = 120_000;
+
 export type Seed = (context: StorageContext) => void;
 
 export interface OpenedApp {
@@ -36,6 +39,8 @@ export async function openApp(
     deviceScaleFactor: pixelRatio,
     storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
   });
+
+  page.setDefaultTimeout(TIMEOUT_MS);
 
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));

@@ -16,7 +16,12 @@ export interface PreviewServer {
 
 /** Starts the preview on a free port. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const server = await createServer({ ...PREVIEW_CONFIG, server: { port: 0, watch: null } });
+  const server = await createServer({
+    ...PREVIEW_CONFIG,
+    // A running `npm run dev` keeps its own cache, and an edit does not reload the page under test.
+    cacheDir: path.join(__dirname, '../../node_modules/.cache/vite-test'),
+    server: { port: 0, hmr: false },
+  });
   await server.listen();
   return { url: getLocalUrl(server), close: () => server.close() };
 }
