@@ -2,8 +2,8 @@ import type { Clock } from '../services';
 import type { MessageKind } from './voiceMessages';
 
 /** A piece settles in 600 ms and the car rolls for 1.2 s. */
-export const PIECE_ANIMATION_MS = 1_800;
-export const MESSAGE_CHIME_MS = 500;
+const PIECE_ANIMATION_MS = 1_800;
+const MESSAGE_CHIME_MS = 500;
 
 const PRIORITIES: Record<MessageKind, number> = {
   remainingTime: 0,

@@ -1,12 +1,12 @@
 import { MAX_SPOKEN_SONG_COUNT, type FixedLineKey, type VoiceLine } from '../content/voices';
 import { countSongs } from '../domain/songs';
+import { PIECE_COUNT } from '../domain/trip/limits';
 import type { VoiceSlot } from '../domain/voiceSet';
 import type { TripView } from '../trip/tripTypes';
 
 /** A scheduled slot, or the answer to a tap on the car. */
 export type MessageKind = VoiceSlot | 'remainingTime';
 
-const PIECE_COUNT = 10;
 const MAX_ALMOST_THERE_MIN = 15;
 
 const NEW_PIECE_KEYS = ['newPiece1', 'newPiece2', 'newPiece3', 'newPiece4', 'newPiece5'] as const;
@@ -63,7 +63,7 @@ export function composeMessage(kind: MessageKind, trip: TripView): VoiceLine[] {
         ? composeProgressMessage(trip)
         : [{ key: 'almostThere' }, ...composeCountLines(trip)];
     case 'arrived':
-      return trip.isCardFlipped ? [{ key: 'arrived' }] : [{ key: 'arrived' }, { key: 'reward' }];
+      return [{ key: 'arrived' }, { key: 'reward' }];
     case 'remainingTime':
       return composeRemainingTimeMessage(trip);
   }

@@ -3,7 +3,7 @@ import type { Clock } from '../../src/services';
 import type { AudioPlayer, AudioSource } from '../../src/sound/soundServices';
 import { runFakePlayback, type FakePlayback } from './fakePlayback';
 
-export const FAKE_CLIP_DURATION_MS = 2_000;
+const FAKE_CLIP_DURATION_MS = 2_000;
 
 interface PlayedSound extends FakePlayback {
   /** A bundled file's path under assets/ ('audio/bunny/start.mp3'), or a recording's path. */

@@ -19,8 +19,8 @@ export interface Tune {
   bars: [chords: string, melody: string][];
 }
 
-const FINAL_CHORD_PATTERN = '1:0.125 2:0.125 3:0.125 4:0.625';
-const FINAL_BASS_PATTERN = '0';
+const FINAL_CHORD_PATTERN = '1:0.125 2:0.125 3:0.125 4:1.625';
+const FINAL_BASS_PATTERN = '0:2';
 
 function parseMelodyBar(tune: Tune, melody: string): Note[] {
   const { notes, beatCount } = parsePhrase(melody);

@@ -17,6 +17,7 @@ const MUSIC_LUFS = -23;
 /** The file extends this far beyond each loop point, so a decoder's offset cannot break the join. */
 const LOOP_MARGIN_SEC = 0.25;
 const MAX_DECODER_OFFSET_SEC = 0.05;
+const MIN_16_BIT_STEP = 2 ** -15;
 
 export interface MusicMeasurement extends SoundMeasurement {
   /** The largest step that the jump from the loop's end to its start can cause, in dBFS. */
@@ -46,7 +47,7 @@ function measureJoinErrorDb(name: string, loopSec: number): number {
   const errors = samples
     .subarray(firstIndex, lastIndex)
     .map((sample, index) => Math.abs(sample - (samples[endOffset + index] ?? Infinity)));
-  return Math.round(20 * Math.log10(Math.max(...errors)));
+  return Math.round(20 * Math.log10(Math.max(MIN_16_BIT_STEP, ...errors)));
 }
 
 function generateTrack(tune: Tune, scratchDirectory: string): MusicMeasurement {

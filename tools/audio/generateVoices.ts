@@ -22,16 +22,19 @@ const VOICE_FILTER = [
   `adelay=${LEADING_SILENCE_MS}`,
 ].join(',');
 
-/**
- * `pitchSemitones` and `speed` go to the HTS vocoder. `formantScale` then resamples the result,
- * which scales formants, pitch and speed together: below 1, the speaker sounds larger.
- */
-const CHARACTERS: Record<
-  BuiltInVoiceId,
-  { pitchSemitones: number; speed: number; formantScale: number }
-> = {
-  bunny: { pitchSemitones: 2, speed: 0.88, formantScale: 1.05 },
-  bear: { pitchSemitones: -4, speed: 1.02, formantScale: 0.86 },
+interface Character {
+  speed: number;
+  /** Below 1, the speaker sounds larger. */
+  formantScale: number;
+  /** Festival's voice has a median pitch of about 176 Hz. */
+  medianPitchHz: number;
+  /** Above 1, the intonation is livelier. */
+  pitchRangeScale: number;
+}
+
+const CHARACTERS: Record<BuiltInVoiceId, Character> = {
+  bunny: { speed: 0.93, formantScale: 0.98, medianPitchHz: 210, pitchRangeScale: 1.3 },
+  bear: { speed: 0.87, formantScale: 0.85, medianPitchHz: 115, pitchRangeScale: 1.2 },
 };
 
 export interface VoiceMeasurement extends SoundMeasurement {
@@ -42,17 +45,17 @@ export interface VoiceMeasurement extends SoundMeasurement {
 }
 
 function synthesizeSpeech(voiceId: BuiltInVoiceId, text: string, scratchDirectory: string): Pcm {
-  const { pitchSemitones, speed, formantScale } = CHARACTERS[voiceId];
+  const { speed, formantScale, medianPitchHz, pitchRangeScale } = CHARACTERS[voiceId];
   const wavePath = path.join(scratchDirectory, 'speech.wav');
-  const engineParameters = `'(("-fm" ${pitchSemitones}) ("-r" ${speed}))`;
   runProgram('festival', [
     '--batch',
     '(voice_cmu_us_slt_arctic_hts)',
-    `(set! hts_engine_params (append hts_engine_params ${engineParameters}))`,
+    `(set! hts_engine_params (cons '("-r" ${speed}) hts_engine_params))`,
     `(utt.save.wave (SynthText ${JSON.stringify(text)}) ${JSON.stringify(wavePath)} 'riff)`,
   ]);
-  const scaledRate = Math.round(VOICE_FORMAT.sampleRate * formantScale);
-  return decodeFile(wavePath, VOICE_FORMAT, `asetrate=${scaledRate},${VOICE_FILTER}`);
+  const formValues = [wavePath, formantScale, medianPitchHz, pitchRangeScale].map(String);
+  runProgram('praat', ['--run', path.join(__dirname, 'changeVoice.praat'), ...formValues]);
+  return decodeFile(wavePath, VOICE_FORMAT, VOICE_FILTER);
 }
 
 function recognizeSpeech(name: string, scratchDirectory: string): string {

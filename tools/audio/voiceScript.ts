@@ -6,10 +6,9 @@ import {
   type FixedLineKey,
   type VoiceLine,
 } from '../../src/content/voices';
+import { PIECE_COUNT } from '../../src/domain/trip/limits';
 import { createI18n } from '../../src/i18n/createI18n';
 import { voice } from '../../src/i18n/en/voice';
-
-const MAX_PIECES_LEFT = 9;
 
 function listCountedLines(key: 'piecesLeft' | 'songsLeft', maxCount: number): VoiceLine[] {
   return Array.from({ length: maxCount }, (_, index) => ({ key, count: index + 1 }));
@@ -21,7 +20,7 @@ export function listClips(voiceId: BuiltInVoiceId): { clipName: string; text: st
   const fixedKeys = Object.keys(voice[voiceId]).filter((key) => !/_(one|other)$/.test(key));
   const lines = [
     ...fixedKeys.map((key): VoiceLine => ({ key: key as FixedLineKey })),
-    ...listCountedLines('piecesLeft', MAX_PIECES_LEFT),
+    ...listCountedLines('piecesLeft', PIECE_COUNT - 1),
     ...listCountedLines('songsLeft', MAX_SPOKEN_SONG_COUNT),
   ];
   return lines.map((line) => ({

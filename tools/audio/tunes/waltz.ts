@@ -45,6 +45,6 @@ export const waltz: Tune = {
     ['Gm', 'G5 D5 Bb4'],
     ['F/C', 'A4 C5:1.5 F5:0.5'],
     ['C', 'E5 D5 E5'],
-    ['F', 'F5 r:2'],
+    ['F', 'F5:2 r'],
   ],
 };
