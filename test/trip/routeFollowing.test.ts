@@ -168,6 +168,22 @@ describe('the position on the stored route', () => {
   });
 });
 
+describe('the time from the stored route', () => {
+  test('grows for a car that has been slower than the route', async () => {
+    const trip = await startFallbackTrip(ESTUARY_ROAD);
+    await drive(trip, [5000, 0], [5000, 6000]);
+    // 300 s of route took 600 s, so with the 300 s prior the remaining 2,700 s count 1.5 times.
+    expect(trip.getEtaSec()).toBeCloseTo(2700 * 1.5, -2);
+  });
+
+  test('counts only a minute of a long stop as slowness', async () => {
+    const trip = await startFallbackTrip(ESTUARY_ROAD);
+    await trip.advanceTime(1800);
+    await jumpTo(trip, [5000, 6000]);
+    expect(trip.getEtaSec()).toBeCloseTo(2700 * 1.1, -1);
+  });
+});
+
 describe('off the stored route', () => {
   test('the countdown runs for two minutes', async () => {
     const trip = await startFallbackTrip(ESTUARY_ROAD);

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@child-travel-time/contract/coordinates';
 import { getDistance } from 'geolib';
 import { getFreshFix } from './fixes';
+import { scaleByPace } from './pace';
 import { rebaseProgress } from './progress';
 import { isRouteLost } from './routeFollowing';
 import { trackTraffic } from './traffic';
@@ -33,7 +34,7 @@ export function applyFallbackEstimate(trip: Trip): Trip {
   if (!fix || fix === trip.fallbackFix || !trip.destination || !needsFallback(trip)) return trip;
 
   if (trip.routeEtaSec !== null) {
-    return { ...applyRoadEstimate(trip, trip.routeEtaSec), fallbackFix: fix };
+    return { ...applyRoadEstimate(trip, scaleByPace(trip, trip.routeEtaSec)), fallbackFix: fix };
   }
   if (!isRouteLost(trip)) return trip;
   return {

@@ -43,6 +43,7 @@ function holdProgress(trip: Trip): Trip {
     ...trip,
     heldUntilMs: trip.updatedAtMs + HOLD_DURATION_MS,
     lastRequest: null,
+    paceCheckpoint: null,
     trafficSample: null,
     isTrafficSlow: false,
   };

@@ -1,3 +1,4 @@
+import { trackPace } from './pace';
 import type { Route } from './route';
 import { getNextOffsetM, matchRoute } from './routeMatching';
 import { getElapsedMs, type ReceivedFix, type Trip } from './trip';
@@ -7,7 +8,14 @@ const ROUTE_CORRIDOR_M = 40;
 const MAX_OFF_ROUTE_MS = 120_000;
 
 export function adoptRoute(trip: Trip, route: Route | null): Trip {
-  return { ...trip, route, routeOffsetM: 0, routeEtaSec: null, offRouteSinceMs: null };
+  return {
+    ...trip,
+    route,
+    routeOffsetM: 0,
+    routeEtaSec: null,
+    offRouteSinceMs: null,
+    paceCheckpoint: null,
+  };
 }
 
 /** Runs on every fix, also online, so that the position on the route is known when it is needed. */
@@ -21,12 +29,12 @@ export function followRoute(trip: Trip, fix: ReceivedFix): Trip {
       offRouteSinceMs: trip.offRouteSinceMs ?? fix.receivedAtMs,
     };
   }
-  return {
+  return trackPace({
     ...trip,
     routeOffsetM: getNextOffsetM(trip.routeOffsetM, match),
     routeEtaSec: Math.max(0, Math.round(match.remainingSec)),
     offRouteSinceMs: null,
-  };
+  });
 }
 
 export function needsRouteShape(trip: Trip): boolean {

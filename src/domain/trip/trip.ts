@@ -73,6 +73,10 @@ export interface Tracking {
   /** The time from `fix` to the end of the route. Null off the route. */
   routeEtaSec: number | null;
   offRouteSinceMs: number | null;
+  /** Where on the route the current sample of the car's pace began. */
+  paceCheckpoint: { passedAtMs: number; routeEtaSec: number } | null;
+  /** The time for the sampled stretches of road: as routed, and as driven. */
+  paceTotals: { routeSec: number; actualSec: number };
   /** Consecutive fixes inside the arrival radius. */
   arrivalFixCount: number;
   /** The first fix at the spot where the car now is. */
@@ -101,6 +105,8 @@ export const INITIAL_TRACKING: Tracking = {
   fallbackFix: null,
   routeEtaSec: null,
   offRouteSinceMs: null,
+  paceCheckpoint: null,
+  paceTotals: { routeSec: 0, actualSec: 0 },
   arrivalFixCount: 0,
   stopFix: null,
   isArrivalPromptVisible: false,
