@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createI18n } from '../../src/i18n/createI18n';
 import { loadPreferences } from '../../src/storage/preferences';
 import { listSearchEntries, saveSearchEntry } from '../../src/storage/searchEntries';
 import { chooseFromParentMenu, pressButton, previewTrip, startTrip } from '../appActions';
@@ -6,6 +7,7 @@ import { listVoiceClips } from '../appQueries';
 import type { TestServices } from '../createTestServices';
 import { advanceTime, relaunchApp, renderApp } from '../renderApp';
 import { seedCards, seedPlaces } from '../seedData';
+import { solveGateSum } from '../solveGateSum';
 import { openSettings, pressControl, renderSettings } from './settingsActions';
 
 function countAllRows({ database }: TestServices): number {
@@ -78,6 +80,16 @@ describe('sound', () => {
     expect(services.audioPlayer.isMusicPlaying()).toBe(true);
     await pressButton(/^About/);
     expect(services.audioPlayer.isMusicPlaying()).toBe(false);
+  });
+
+  test('a note says that the voices speak English on a German phone without a voice', async () => {
+    const { t } = createI18n(['de']);
+    await renderApp(({ locale }) => (locale.languageTags = ['de-DE']));
+    await pressButton(t('home.settings'));
+    const answer = solveGateSum(t, screen.getByTestId('gate-sum').children.join(''));
+    for (const digit of String(answer)) await pressButton(digit);
+    await pressButton(t('gate.submit'));
+    expect(screen.getByText(t('voices.languageTitle', { ns: 'settings' }))).toBeOnTheScreen();
   });
 
   test('there is no language note while the voices speak the language of the app', async () => {

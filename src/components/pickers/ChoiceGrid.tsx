@@ -17,7 +17,11 @@ export function ChoiceGrid({ label, columnCount, size, children }: ChoiceGridPro
   // Rounded down, because a sum just above 100% would wrap the row's last tile.
   const widthPercent = Math.floor(10_000 / columnCount) / 100;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.grid, { margin: -gap / 2 }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.grid, size === 'large' && styles.centeredGrid, { margin: -gap / 2 }]}
+    >
       {tiles.map((tile) => (
         <View key={tile.key} style={{ width: `${widthPercent}%`, padding: gap / 2 }}>
           {tile}
@@ -27,4 +31,7 @@ export function ChoiceGrid({ label, columnCount, size, children }: ChoiceGridPro
   );
 }
 
-const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  centeredGrid: { justifyContent: 'center' },
+});

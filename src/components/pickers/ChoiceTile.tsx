@@ -55,7 +55,7 @@ export function ChoiceTile({
       </View>
       {caption !== undefined && (
         <AppText
-          variant={isLargeText ? 'figure' : 'caption'}
+          variant="caption"
           fixedSize={isLargeText ? 22 : undefined}
           align="center"
           style={styles.caption}

@@ -36,6 +36,6 @@ export function ValueSlider({
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   slider: { flex: 1, height: sizes.parentTarget },
 });

@@ -21,8 +21,13 @@ import { usePreviewPlayer } from './usePreviewPlayer';
 
 const VOICE_KEYS = [...BUILT_IN_VOICE_IDS, 'custom'] as const;
 
+interface VoicePickerProps {
+  size: PickerSize;
+  columnCount: number;
+}
+
 /** A tap selects a voice and plays a sample of it. */
-export function VoicePicker({ size }: { size: PickerSize }): ReactElement {
+export function VoicePicker({ size, columnCount }: VoicePickerProps): ReactElement {
   const { t, i18n } = useTranslation(['settings', 'content']);
   const navigation = useNavigation();
   const { soundController } = useRuntime();
@@ -38,7 +43,7 @@ export function VoicePicker({ size }: { size: PickerSize }): ReactElement {
 
   return (
     <View style={{ gap: size === 'large' ? spacing.l : spacing.m }}>
-      <ChoiceGrid label={t('sections.voice')} size={size} columnCount={VOICE_KEYS.length}>
+      <ChoiceGrid label={t('sections.voice')} size={size} columnCount={columnCount}>
         {VOICE_KEYS.map((key) => {
           const voiceSetId = key === 'custom' ? customVoiceSet?.id : key;
           const name = t(`content:voices.${key}`);
@@ -76,8 +81,8 @@ function RecordVoiceButton({ size }: { size: PickerSize }): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const { customVoiceSet } = useStoredData();
-  const { isLargeText, isTablet, isNarrow } = useLayout();
-  const pictureHeight = size === 'large' && !isNarrow ? 124 : 78;
+  const { isLargeText, isWide } = useLayout();
+  const pictureHeight = size === 'large' && isWide ? 112 : 84;
   const detail = customVoiceSet
     ? t('voices.recordedCount', {
         recorded: Object.keys(customVoiceSet.clips).length,
@@ -93,7 +98,7 @@ function RecordVoiceButton({ size }: { size: PickerSize }): ReactElement {
       edgeColor={colors.slotNext}
       faceStyle={styles.recordFace}
     >
-      {(!isLargeText || isTablet) && (
+      {(!isLargeText || (isWide && size === 'large')) && (
         <Picture
           source={bunnyMicrophone}
           width={pictureHeight * (11 / 13)}
@@ -102,7 +107,7 @@ function RecordVoiceButton({ size }: { size: PickerSize }): ReactElement {
         />
       )}
       <View style={styles.recordText}>
-        <AppText variant={size === 'large' ? 'section' : 'rowTitle'}>
+        <AppText variant={size === 'large' && isWide ? 'section' : 'rowTitle'}>
           {t('voices.recordTitle')}
         </AppText>
         <AppText variant="small">{detail}</AppText>

@@ -91,7 +91,7 @@ export const settings = {
   },
   recorder: {
     title: 'Your voice',
-    intro: 'Record four short messages for the trip!',
+    intro: 'Record four short messages!',
     privacy: 'Recordings stay on this phone.',
     slots: {
       start: { name: 'Start', suggestion: '“Off we go! Let’s watch the puzzle grow.”' },

@@ -1,15 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ParentScreen } from '../../components/ParentScreen';
-import { useFailureReporter, useMediaContext } from '../../components/pickers/useMediaContext';
+import { useMediaContext } from '../../components/pickers/useMediaContext';
 import { RaisedSurface } from '../../components/RaisedSurface';
 import { useLayout, type Layout } from '../../components/useLayout';
 import { getInitialCrop, roundCrop } from '../../media/squareCrop';
 import { addPhoto } from '../../media/storedMedia';
 import type { ScreenProps } from '../../routes';
-import { radii, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { CropControls } from './CropControls';
 import { CropFrame } from './CropFrame';
 
@@ -29,10 +30,10 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
   const layout = useLayout();
   const context = useMediaContext();
   const { photoLibrary, logger } = context;
-  const reportFailure = useFailureReporter();
   const [crop, setCrop] = useState(() => getInitialCrop(photo));
   const [isDragging, setIsDragging] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
+  const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const isSaving = saveStatus === 'saving';
 
   useEffect(() => {
     return navigation.addListener('beforeRemove', () => {
@@ -43,22 +44,29 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
   }, [navigation, photoLibrary, photo, logger]);
 
   async function savePhoto(): Promise<void> {
-    setIsSaving(true);
+    setSaveStatus('saving');
     try {
       await addPhoto(context, photo, roundCrop(crop));
       if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
-      reportFailure(error, t('crop.failed'));
-      setIsSaving(false);
+      logger.logWarning('Failed to save a photo', error);
+      setSaveStatus('failed');
     }
   }
 
-  const saveButton = (
-    <Button
-      label={isSaving ? t('crop.saving') : t('crop.save')}
-      disabled={isSaving}
-      onPress={savePhoto}
-    />
+  const saveAction = (
+    <>
+      {saveStatus === 'failed' && (
+        <AppText role="alert" aria-live="polite" color={colors.danger} align="center">
+          {t('crop.failed')}
+        </AppText>
+      )}
+      <Button
+        label={isSaving ? t('crop.saving') : t('crop.save')}
+        disabled={isSaving}
+        onPress={savePhoto}
+      />
+    </>
   );
 
   return (
@@ -67,7 +75,7 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
       isFullWidth
       isScrollEnabled={!isDragging}
       onClose={navigation.goBack}
-      footer={!layout.isWide && saveButton}
+      footer={!layout.isWide && saveAction}
     >
       <View style={layout.isWide ? styles.row : styles.column}>
         <RaisedSurface radius={radii.board} style={styles.board} faceStyle={styles.boardFace}>
@@ -81,7 +89,7 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
         </RaisedSurface>
         <View style={[styles.column, layout.isWide && styles.sideColumn]}>
           <CropControls photo={photo} crop={crop} onCropChange={setCrop} />
-          {layout.isWide && saveButton}
+          {layout.isWide && saveAction}
         </View>
       </View>
     </ParentScreen>

@@ -68,15 +68,15 @@ export function RenamePlaceDialog({ place, onClose }: RenamePlaceDialogProps): R
       )}
       <View style={styles.actions}>
         <Button
-          variant="plain"
-          label={t('app:common.cancel')}
-          onPress={onClose}
-          style={styles.action}
-        />
-        <Button
           variant="secondary"
           label={t('places.save')}
           onPress={handleSave}
+          style={styles.action}
+        />
+        <Button
+          variant="plain"
+          label={t('app:common.cancel')}
+          onPress={onClose}
           style={styles.action}
         />
       </View>
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     color: colors.textPrimary,
   },
   invalidInput: { borderColor: colors.danger },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.m },
+  // Reversed, so that Save comes first when large text stacks the buttons.
+  actions: { flexDirection: 'row-reverse', flexWrap: 'wrap', gap: spacing.m },
   action: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRuntime, useServices, useStoredData } from '../../appContext';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -10,6 +11,7 @@ import type { LocationFix } from '../../domain/locationFix';
 import { isAccurateFix } from '../../domain/trip/fixes';
 import type { LocationService, Services } from '../../services';
 import { saveHome } from '../../storage/places';
+import { sizes } from '../../theme';
 import { getCurrentPosition } from '../../trip/currentPosition';
 
 type Problem = 'denied' | 'approximate' | 'noFix';
@@ -69,6 +71,7 @@ export function SaveHomeButton(): ReactElement {
         label={isLocating ? t('home.locating') : t('home.save')}
         disabled={isLocating}
         onPress={handlePress}
+        style={styles.button}
       />
       {problem && (
         <ProblemDialog
@@ -96,3 +99,7 @@ export function SaveHomeButton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { width: '100%', maxWidth: sizes.columnWidth, alignSelf: 'center' },
+});

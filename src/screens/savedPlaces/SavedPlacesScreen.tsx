@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStoredData } from '../../appContext';
+import { Columns } from '../../components/Columns';
 import { ListPanel } from '../../components/ListPanel';
 import { Panel } from '../../components/Panel';
 import { ParentScreen } from '../../components/ParentScreen';
@@ -30,8 +31,24 @@ export function SavedPlacesScreen(): ReactElement {
     },
   ].filter((group) => group.places.length > 0);
 
+  const sections = groups.map((group) => (
+    <Section key={group.title} title={group.title} note={group.note}>
+      <ListPanel>
+        {group.places.map((place) => (
+          <SavedPlaceRow
+            key={place.id}
+            place={place}
+            isExpanded={place.id === expandedId}
+            onExpandedChange={(isExpanded) => setExpandedId(isExpanded ? place.id : null)}
+          />
+        ))}
+      </ListPanel>
+    </Section>
+  ));
+  const hasTwoSections = sections.length === 2;
+
   return (
-    <ParentScreen title={t('places.title')} footer={<SaveHomeButton />}>
+    <ParentScreen isFullWidth={hasTwoSections} title={t('places.title')}>
       {places.length === 0 && (
         <Panel>
           <StateMessage
@@ -41,20 +58,8 @@ export function SavedPlacesScreen(): ReactElement {
           />
         </Panel>
       )}
-      {groups.map((group) => (
-        <Section key={group.title} title={group.title} note={group.note}>
-          <ListPanel>
-            {group.places.map((place) => (
-              <SavedPlaceRow
-                key={place.id}
-                place={place}
-                isExpanded={place.id === expandedId}
-                onExpandedChange={(isExpanded) => setExpandedId(isExpanded ? place.id : null)}
-              />
-            ))}
-          </ListPanel>
-        </Section>
-      ))}
+      <SaveHomeButton />
+      {hasTwoSections ? <Columns first={sections[0]} second={sections[1]} /> : sections}
     </ParentScreen>
   );
 }

@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <BackgroundPicker size="compact" columnCount={4} />
       </Section>
       <Section title={t('sections.voice')}>
-        <VoicePicker size="compact" />
+        <VoicePicker size="compact" columnCount={3} />
       </Section>
     </>
   );

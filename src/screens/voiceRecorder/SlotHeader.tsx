@@ -15,6 +15,9 @@ const SLOT_BADGES: Record<VoiceSlot, { icon: IconName; tint: Tint }> = {
   arrived: { icon: 'flag-checkered', tint: 'blue' },
 };
 
+/** In a narrower column, the badge and three buttons leave too little room for the text. */
+const BADGE_MIN_COLUMN_WIDTH = 380;
+
 interface SlotHeaderProps {
   slot: VoiceSlot;
   status: string;
@@ -25,10 +28,11 @@ interface SlotHeaderProps {
 
 export function SlotHeader({ slot, status, statusColor, children }: SlotHeaderProps): ReactElement {
   const { t } = useTranslation('settings');
-  const { isNarrow, isLargeText } = useLayout();
+  const { width, isWide, isLargeText } = useLayout();
+  const hasBadge = !isLargeText && (isWide ? width / 2 : width) >= BADGE_MIN_COLUMN_WIDTH;
   return (
     <View style={styles.header}>
-      {!isNarrow && !isLargeText && <IconBadge {...SLOT_BADGES[slot]} />}
+      {hasBadge && <IconBadge {...SLOT_BADGES[slot]} />}
       <View style={[styles.text, isLargeText && styles.largeText]}>
         <AppText variant="rowTitle" role="heading">
           {t(`recorder.slots.${slot}.name`)}

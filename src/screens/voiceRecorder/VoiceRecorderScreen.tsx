@@ -1,14 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import bunnyMicrophone from '../../../assets/images/characters/bunny-microphone.webp';
 import { useObservable, useRuntime, useServices, useStoredData } from '../../appContext';
 import { AppText } from '../../components/AppText';
+import { Columns } from '../../components/Columns';
 import { Panel } from '../../components/Panel';
 import { ParentScreen } from '../../components/ParentScreen';
 import { ProblemDialog } from '../../components/pickers/ProblemDialog';
 import { useFailureReporter } from '../../components/pickers/useMediaContext';
 import { usePreviewPlayer } from '../../components/pickers/usePreviewPlayer';
+import { useLayout } from '../../components/useLayout';
 import { VOICE_SLOTS, type CustomVoiceSet, type VoiceSlot } from '../../domain/voiceSet';
 import { colors, spacing } from '../../theme';
 import { RecordingCard } from './RecordingCard';
@@ -24,6 +26,7 @@ function findEmptySlot(voiceSet: CustomVoiceSet | null): VoiceSlot | undefined {
 export function VoiceRecorderScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'app']);
   const { system } = useServices();
+  const { isShort } = useLayout();
   const { store, soundController } = useRuntime();
   const { customVoiceSet } = useStoredData();
   const controller = useRecordingController();
@@ -81,18 +84,21 @@ export function VoiceRecorderScreen(): ReactElement {
   }
 
   return (
-    <ParentScreen title={t('recorder.title')} hero={HERO}>
-      <View style={styles.cards}>
+    <ParentScreen title={t('recorder.title')} hero={HERO} isFullWidth>
+      {!isShort && (
         <Panel contentStyle={styles.intro}>
           <AppText variant="rowTitle" align="center">
             {t('recorder.intro')}
           </AppText>
-          <AppText variant="small" color={colors.textSecondary} align="center">
-            {t('recorder.privacy')}
-          </AppText>
         </Panel>
-        {VOICE_SLOTS.map(renderSlot)}
-      </View>
+      )}
+      <Columns
+        first={VOICE_SLOTS.slice(0, 2).map(renderSlot)}
+        second={VOICE_SLOTS.slice(2).map(renderSlot)}
+      />
+      <AppText variant="small" color={colors.textSecondary} align="center">
+        {t('recorder.privacy')}
+      </AppText>
       {state.status === 'denied' && (
         <ProblemDialog
           illustration="microphoneDenied"
@@ -107,6 +113,5 @@ export function VoiceRecorderScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.s },
-  intro: { gap: 0, paddingVertical: spacing.m },
+  intro: { paddingVertical: spacing.m },
 });

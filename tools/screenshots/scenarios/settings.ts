@@ -44,7 +44,9 @@ function scrollToText(key: TextKey): Step {
     app.page
       .getByText(getText(app, key), { exact: true })
       .last()
-      .evaluate((element) => element.scrollIntoView());
+      .evaluate((element) =>
+        element.scrollIntoView({ container: 'nearest' } as ScrollIntoViewOptions),
+      );
 }
 
 function openChooser(kind: 'puzzle' | 'voice' | 'background'): Step[] {
@@ -131,11 +133,12 @@ export const settingsScenarios: Scenario[] = [
     pickPhoto(3000, 400),
     waitForText('crop.save'),
   ]),
-  createScenario(
-    'photoCrop-saveFailed',
-    [...openCrop, failWrites, pressText('crop.save'), waitForText('crop.failed')],
-    { isTransient: true },
-  ),
+  createScenario('photoCrop-saveFailed', [
+    ...openCrop,
+    failWrites,
+    pressText('crop.save'),
+    waitForText('crop.failed'),
+  ]),
 
   createScenario('voiceRecorder-empty', [openRecorder]),
   createScenario('voiceRecorder-recording', [...startRecording, waitForSpeech], {
