@@ -11,6 +11,8 @@ export function getGraphDirectory(dataDirectory: string, version: string): strin
 
 /** Holds the import lock until the connection closes, and creates the version tables. */
 export async function acquireImportLock(client: ClientBase): Promise<void> {
+  // Releases a killed import's lock even during a long statement. PostgreSQL on Windows rejects it.
+  await client.query("SET client_connection_check_interval = '500ms'").catch(() => {});
   const { rows } = await client.query<{ isLocked: boolean }>(
     `SELECT pg_try_advisory_lock(hashtextextended('import ' || current_schema(), 0)) AS "isLocked"`,
   );

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { InjectOptions } from 'fastify';
 import { parseConfig } from '../config';
+import { ENGINE_TIMEOUT_MS, type SearchEngine } from '../engineTypes';
 import { buildApp } from './app';
 
 const PRIVATE_VALUES = /Grandma|45\.1234|19\.9876|192\.0\.2\.77/;
@@ -18,12 +19,10 @@ async function throwQuotingError(request: object): Promise<never> {
 async function captureLog(
   requests: InjectOptions[],
   environment = {},
-  isFailing = true,
+  search: SearchEngine['search'] = throwQuotingError,
 ): Promise<string> {
   const checkHealth = async () => {};
-  const search = isFailing
-    ? throwQuotingError
-    : async () => ({ type: 'FeatureCollection' as const, features: [] });
+
   const engines = {
     searchEngine: { search, checkHealth },
     routingEngine: { route: throwQuotingError, checkHealth },
@@ -41,7 +40,10 @@ async function captureLog(
 const search = { url: `/places/search?${QUERY}` };
 
 test('logs no private values for a successful search', async () => {
-  const log = await captureLog([search], {}, false);
+  const log = await captureLog([search], {}, async () => ({
+    type: 'FeatureCollection',
+    features: [],
+  }));
   assert.match(log, /"route":"\/places\/search","statusCode":200/);
   assert.doesNotMatch(log, PRIVATE_VALUES);
 });
@@ -69,6 +71,16 @@ for (const [description, requests, expectedStatus, environment] of [
 
 test('logs no private values for a malformed path', async () => {
   assert.doesNotMatch(await captureLog([{ url: `/Grandma%zz?${QUERY}` }]), PRIVATE_VALUES);
+});
+
+test('logs no private values for a search that fails after its timeout', async (context) => {
+  context.mock.timers.enable({ apis: ['setTimeout'] });
+  const log = await captureLog([search], {}, (request) => {
+    context.mock.timers.tick(ENGINE_TIMEOUT_MS);
+    return throwQuotingError(request);
+  });
+  assert.match(log, /The request timed out/);
+  assert.doesNotMatch(log, PRIVATE_VALUES);
 });
 
 test('logs the code and the stack frames of an engine failure', async () => {

@@ -1,6 +1,7 @@
 import type { ClientBase } from 'pg';
 import { importAreas } from './importAreas';
-import { importPostcodes, importStreets } from './importStreets';
+import { importPostcodes } from './importPostcodes';
+import { importStreets } from './importStreets';
 import { importVenues } from './importVenues';
 import { createPlaceTables, indexPlaceTables } from './placeTables';
 import { readPbf } from './readPbf';

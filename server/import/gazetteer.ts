@@ -87,6 +87,13 @@ export function createGazetteer(boundaries: Boundary[], settlements: Settlement[
   const findSettlements = createSpatialIndex(settlements, getSettlementBounds);
   const settlementsByName = Map.groupBy(settlements, ({ names }) => names[0]);
 
+  function findOwnSettlements({ names, polygon }: Boundary): Settlement[] {
+    return names
+      .flatMap((name) => settlementsByName.get(name) ?? [])
+      .filter((settlement) => polygon.contains(settlement));
+  }
+  const settlementsWithBoundary = new Set(boundaries.flatMap(findOwnSettlements));
+
   function locate(point: Coordinates, tags: Tags): Location {
     const areas = findBoundaries(point)
       .filter(({ polygon }) => polygon.contains(point))
@@ -103,22 +110,25 @@ export function createGazetteer(boundaries: Boundary[], settlements: Settlement[
     const nearestSettlement = findMinimum(nearbySettlements, getRelativeDistance);
     const postalTown = createTaggedArea(tags['addr:city']);
 
+    // A large city is often a county or state of its own, and may contain municipalities.
+    const city = largerAreas.find(
+      ({ level, name }) =>
+        level > COUNTRY_LEVEL &&
+        nearbySettlements.some((other) => other.isTown && other.name === name),
+    );
     const town =
       largerAreas.find(({ level }) => level >= MIN_MUNICIPALITY_LEVEL) ??
-      // A large city is often a county or state of its own.
-      largerAreas.find(
-        ({ level, name }) =>
-          level > COUNTRY_LEVEL &&
-          nearbySettlements.some((other) => other.isTown && other.name === name),
-      ) ??
+      city ??
       postalTown ??
       nearestTown ??
       nearestSettlement ??
       largerAreas[0];
     const parentAreas = largerAreas.filter(({ name }) => name !== town?.name);
     const district = districts[0] ?? nearestSettlement;
-    const hasOwnBoundary =
-      nearestTown !== undefined && town !== nearestTown && settlementsWithBoundary.has(nearestTown);
+    // Villages and suburbs often have a point but no boundary.
+    const unboundedSettlements = [nearestTown, nearestSettlement].filter(
+      (settlement) => settlement && !settlementsWithBoundary.has(settlement),
+    );
     return {
       town: town?.name ?? null,
       district: district?.name ?? null,
@@ -126,25 +136,15 @@ export function createGazetteer(boundaries: Boundary[], settlements: Settlement[
       state: parentAreas.find(({ level }) => level <= STATE_LEVEL)?.name ?? null,
       localityNames: listNames([
         town,
+        city,
         postalTown,
         createTaggedArea(tags['addr:suburb']),
         ...districts,
-        // Villages and suburbs often have a point but no boundary.
-        hasOwnBoundary ? undefined : nearestTown,
-        nearestSettlement && settlementsWithBoundary.has(nearestSettlement)
-          ? undefined
-          : nearestSettlement,
+        ...unboundedSettlements,
       ]),
       regionNames: listNames([...largerAreas, ...nearbySettlements]),
     };
   }
-
-  function findOwnSettlements({ names, polygon }: Boundary): Settlement[] {
-    return names
-      .flatMap((name) => settlementsByName.get(name) ?? [])
-      .filter((settlement) => polygon.contains(settlement));
-  }
-  const settlementsWithBoundary = new Set(boundaries.flatMap(findOwnSettlements));
 
   return { locate, hasSettlement: (boundary) => findOwnSettlements(boundary).length > 0 };
 }

@@ -9,7 +9,6 @@ import type { NewPlace, PlaceWriter } from './placeTables';
 import type { StreetPart } from './streetParts';
 
 const STREET_IMPORTANCE = 0.2;
-const POSTCODE_IMPORTANCE = 0.35;
 const MAX_RANGE_LENGTH = 20;
 
 function findCentralPart(parts: StreetPart[]): StreetPart {
@@ -86,34 +85,5 @@ export async function importStreets(client: ClientBase, writer: PlaceWriter): Pr
       'addresses',
       streets.flatMap((parts, index) => listAddresses(parts, firstId + index)),
     );
-  }
-}
-
-function createPostcode(parts: StreetPart[]): NewPlace {
-  const centralPart = findCentralPart(parts);
-  const { lat, lon, town, postcode = '' } = centralPart;
-  const keywords = createKeywords([normalizeName(postcode)], {
-    localityNames: parts.flatMap((part) => part.localityNames),
-    regionNames: centralPart.regionNames,
-  });
-  return {
-    kind: 'postcode',
-    importance: POSTCODE_IMPORTANCE,
-    lat,
-    lon,
-    name: postcode,
-    street: null,
-    district: null,
-    town,
-    keywords,
-  };
-}
-
-/** A postcode lies at its most central address. */
-export async function importPostcodes(client: ClientBase, writer: PlaceWriter): Promise<void> {
-  const sql = `SELECT json_agg(part) AS parts FROM street_parts WHERE postcode_key <> ''
-               GROUP BY postcode_key ORDER BY postcode_key`;
-  for await (const rows of readBatches<{ parts: StreetPart[] }>(client, sql, 5)) {
-    await writer.write(rows.map(({ parts }) => createPostcode(parts)));
   }
 }

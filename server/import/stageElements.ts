@@ -1,14 +1,7 @@
 import type { ClientBase } from 'pg';
 import { removeDuplicates } from '../collections';
 import { insertRows, readBatches } from './batches';
-import {
-  cleanTags,
-  getVenueImportance,
-  isAddress,
-  isBoundary,
-  isSettlement,
-  isStreet,
-} from './osmTags';
+import { cleanTags, getVenueImportance, isBoundary, isSettlement, isStreet } from './osmTags';
 import type { OsmElement, Tags } from './readPbf';
 import type { Line } from './shapes';
 
@@ -39,7 +32,7 @@ function getRole({ type }: OsmElement, tags: Tags): Role | undefined {
   if (isArea && getVenueImportance(tags) !== undefined) {
     return 'venue';
   }
-  return isAddress(tags) ? 'address' : undefined;
+  return 'addr:housenumber' in tags ? 'address' : undefined;
 }
 
 function getGeometryColumns(element: OsmElement): object {
@@ -55,6 +48,15 @@ function getGeometryColumns(element: OsmElement): object {
         ),
       };
   }
+}
+
+/** In France and elsewhere, a relation rather than a tag often gives an address its street. */
+function listStreetMembers(element: OsmElement): { id: string; street: string }[] {
+  if (element.type !== 'relation' || element.tags?.type !== 'associatedStreet') {
+    return [];
+  }
+  const street = cleanTags(element.tags).name;
+  return street ? element.members.map(({ type, ref }) => ({ id: `${type}/${ref}`, street })) : [];
 }
 
 async function stageBlock(client: ClientBase, block: OsmElement[]): Promise<void> {
@@ -76,9 +78,12 @@ async function stageBlock(client: ClientBase, block: OsmElement[]): Promise<void
   const elements = block.flatMap((element) => {
     const tags = element.tags && cleanTags(element.tags);
     const role = tags && getRole(element, tags);
-    return role ? [{ role, tags, ...getGeometryColumns(element) }] : [];
+    return role
+      ? [{ id: `${element.type}/${element.id}`, role, tags, ...getGeometryColumns(element) }]
+      : [];
   });
   await insertRows(client, 'osm_elements', elements);
+  await insertRows(client, 'osm_street_members', block.flatMap(listStreetMembers));
 }
 
 export async function stageElements(
@@ -88,14 +93,20 @@ export async function stageElements(
   await client.query(`
     CREATE TEMP TABLE osm_nodes (id bigint, lon float8, lat float8) ON COMMIT DROP;
     CREATE TEMP TABLE osm_ways (id bigint, node_ids bigint[]) ON COMMIT DROP;
-    CREATE TEMP TABLE osm_elements (role text, tags json, node_lines json, way_ids bigint[]) ON COMMIT DROP`);
+    CREATE TEMP TABLE osm_street_members (id text, street text) ON COMMIT DROP;
+    CREATE TEMP TABLE osm_elements (
+      id text, role text, tags jsonb, node_lines json, way_ids bigint[]
+    ) ON COMMIT DROP`);
   for await (const block of blocks) {
     await stageBlock(client, block);
   }
   await client.query(`
     CREATE INDEX ON osm_nodes (id);
     CREATE INDEX ON osm_ways (id);
-    ANALYZE osm_nodes, osm_ways, osm_elements`);
+    ANALYZE osm_nodes, osm_ways, osm_elements, osm_street_members;
+    UPDATE osm_elements SET tags = jsonb_build_object('addr:street', street) || tags
+    FROM osm_street_members
+    WHERE osm_street_members.id = osm_elements.id AND tags ? 'addr:housenumber'`);
 }
 
 /** Yields the elements of a role with those of their ways and nodes that the extract contains. */
@@ -108,7 +119,7 @@ export async function* readElements(
       SELECT json_agg((
         SELECT json_agg(ARRAY[lon, lat] ORDER BY node_index)
         FROM unnest(node_ids) WITH ORDINALITY AS way_nodes (id, node_index) JOIN osm_nodes USING (id)
-      )) FROM osm_ways WHERE id = ANY (way_ids)
+      )) FROM osm_ways WHERE osm_ways.id = ANY (way_ids)
     ), '[]') AS lines
     FROM osm_elements WHERE role = '${role}'`;
   const batchSize = role === 'boundary' ? 10 : 1000;

@@ -36,7 +36,8 @@ function createStreetPart(
 export async function stageStreetParts(client: ClientBase, gazetteer: Gazetteer): Promise<void> {
   await client.query(`
     CREATE TEMP TABLE street_parts (
-      street_key text COLLATE "C", postcode_key text COLLATE "C", part json
+      street_key text COLLATE "C", postcode_key text COLLATE "C",
+      lat float8, lon float8, locality text COLLATE "C", part json
     ) ON COMMIT DROP`);
   for (const role of ['street', 'address', 'venue'] as const) {
     for await (const elements of readElements(client, role)) {
@@ -46,6 +47,9 @@ export async function stageStreetParts(client: ClientBase, gazetteer: Gazetteer)
         .map((part) => ({
           street_key: `${getNameKey(part.name)}/${part.town}`,
           postcode_key: part.postcode && getNameKey(part.postcode),
+          lat: part.lat,
+          lon: part.lon,
+          locality: part.localityNames.join(' '),
           part,
         }));
       await insertRows(client, 'street_parts', rows);

@@ -1,11 +1,12 @@
 import { normalizeName } from './normalize';
 
+// An expansion must start with the same letter as its abbreviation.
 const EXPANSIONS_BY_ABBREVIATION = {
   // English
-  st: 'street saint sankt sint',
+  st: 'street saint sankt sant sint',
   rd: 'road',
   ave: 'avenue',
-  av: 'avenue avenida',
+  av: 'avenue avenida avinguda',
   blvd: 'boulevard',
   dr: 'drive doctor doktor docteur',
   ln: 'lane',

@@ -18,28 +18,44 @@ const ALPHABETS = ['az', 'αω', 'аџ', 'աֆ', 'את', 'ءي', 'აჰ'].map((
   return Array.from({ length }, (_, offset) => String.fromCharCode(firstCode + offset));
 });
 
-/** Every spelling that is one deletion, transposition, substitution or insertion from `word`. */
-function listEdits(word: string): string[] {
-  const letters = [...word];
-  const alphabet = ALPHABETS.find((candidate) => candidate.includes(word.charAt(0))) ?? letters;
-  const edits = alphabet.map((letter) => word + letter);
+/** Every spelling that is one deletion, transposition, substitution or insertion from `letters`. */
+function listLetterEdits(letters: string[], alphabet: string[]): string[] {
+  const edits = alphabet.map((letter) => letters.join('') + letter);
   letters.forEach((current, index) => {
     const head = letters.slice(0, index).join('');
-    const tail = letters.slice(index + 1).join('');
-    edits.push(
-      head + tail,
-      head +
-        letters
-          .toSpliced(0, index + 1)
-          .toSpliced(1, 0, current)
-          .join(''),
-    );
+    const [next = '', ...rest] = letters.slice(index + 1);
+    const tail = next + rest.join('');
+    edits.push(head + tail, head + next + current + rest.join(''));
     for (const letter of alphabet) {
       edits.push(head + letter + tail, head + letter + current + tail);
     }
   });
+  return edits;
+}
+
+function listEdits(word: string): string[] {
+  const alphabet = ALPHABETS.find((letters) => letters.includes(word.charAt(0))) ?? [...word];
+  // "ß" is one keystroke but is normalized to two letters.
+  const edits = [
+    ...listLetterEdits([...word], alphabet),
+    ...listLetterEdits(word.match(/ss|./gu) ?? [], ['ss']),
+  ];
   const foldedWord = foldVowels(word);
   return removeDuplicates(edits.map(foldVowels)).filter((edit) => edit !== foldedWord);
+}
+
+/** The words that the map does not contain or, if it contains them all, every word. */
+async function findSuspectWords(pool: Pool, words: string[]): Promise<string[]> {
+  const { rows } = await pool.query<{ prefix: string }>({
+    name: 'find-known-prefixes',
+    text: 'SELECT prefix FROM word_prefixes WHERE prefix = ANY ($1)',
+    values: [words.map(foldVowels)],
+  });
+  const unknownWords = words.filter((word) => {
+    const foldedWord = foldVowels(word);
+    return !findCategoryPhrase(foldedWord) && !rows.some(({ prefix }) => prefix === foldedWord);
+  });
+  return unknownWords.length > 0 ? unknownWords : words;
 }
 
 async function findKnownEdits(
@@ -66,8 +82,12 @@ export async function findCorrections(
     .filter(([index, word]) => requiredIndexes.includes(index) && !/\d/.test(word))
     .filter(([, { length }]) => length >= MIN_WORD_LENGTH && length <= MAX_WORD_LENGTH)
     .slice(0, MAX_CORRECTED_WORD_COUNT);
+  const suspectWords = await findSuspectWords(
+    pool,
+    correctableWords.map(([, word]) => word),
+  );
   const tokens: Token[] = [];
-  for (const [index, word] of correctableWords) {
+  for (const [index, word] of correctableWords.filter(([, word]) => suspectWords.includes(word))) {
     const correction = { start: index, end: index + 1, isCorrection: true };
     const edits = listEdits(word);
     const allowsPrefix = index === words.length - 1 && word.length >= MIN_UNFINISHED_WORD_LENGTH;

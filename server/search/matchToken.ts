@@ -33,6 +33,11 @@ export interface MatchContext {
 
 type TextToken = Token & { type: 'text' };
 
+/** A quick first test: every spelling of a word starts with the same letter. */
+function hasSameInitial(word: string, token: TextToken): boolean {
+  return word[0] === token.text[0];
+}
+
 function getTextCost(
   token: Token & { isCorrection: boolean },
   isPrefix: boolean,
@@ -76,7 +81,10 @@ function matchContextWords(
   baseCost: number,
   context: MatchContext,
 ): TokenMatch | undefined {
-  const spellings = words.split(' ').flatMap(getSpellings);
+  const spellings = words
+    .split(' ')
+    .filter((word) => hasSameInitial(word, token))
+    .flatMap(getSpellings);
   if (!spellings.some((spelling) => spelling.startsWith(token.text))) {
     return undefined;
   }
@@ -85,7 +93,9 @@ function matchContextWords(
 }
 
 function matchText(token: TextToken, context: MatchContext): TokenMatch | undefined {
-  const nameMatches = context.nameWords.map((_, start) => matchNameAt(token, start, context));
+  const nameMatches = context.nameWords.map((word, start) =>
+    hasSameInitial(word, token) ? matchNameAt(token, start, context) : undefined,
+  );
   const { kind, keywords } = context.candidate;
   // A settlement is normally qualified by its region, and any other place by its town.
   const regionCost = kind === 'settlement' ? COSTS.locality : COSTS.region;
@@ -113,7 +123,6 @@ export function matchToken(token: Token, context: MatchContext): TokenMatch | un
     }
     case 'houseNumber': {
       const address = addresses?.find(({ key }) => key === token.key);
-      // An unknown number costs the same per word whether or not it has a suffix.
       const cost = address ? 0 : COSTS.unknownHouseNumber * (token.end - token.start);
       return kind === 'street' ? { token, cost, address } : undefined;
     }

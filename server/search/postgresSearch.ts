@@ -9,16 +9,33 @@ import { parseQuery, type Query } from './parseQuery';
 import { rankCandidates, type RankedCandidate } from './rankCandidates';
 
 const SUFFICIENT_MATCH_COUNT = 10;
+const MAX_CONVINCING_COST = 0.7;
+const MIN_AMBIGUOUS_WORD_LENGTH = 5;
+const MIN_LONG_QUERY_WORD_COUNT = 4;
 const MAX_RELAXED_WORD_COUNT = 10;
 
-/** The required words without any one of them, or without the last two, as in "United Kingdom". */
+/** The required words without any one or, in a long query, any two in a row ("United Kingdom"). */
 function listRelaxedIndexSets({ requiredIndexes }: Query): number[][] {
   const { length } = requiredIndexes;
   if (length < 2 || length > MAX_RELAXED_WORD_COUNT) {
     return [];
   }
-  const indexSets = requiredIndexes.map((_, omitted) => requiredIndexes.toSpliced(omitted, 1));
-  return length >= 4 ? [...indexSets, requiredIndexes.slice(0, -2)] : indexSets;
+  const omittedCount = length >= MIN_LONG_QUERY_WORD_COUNT ? 2 : 1;
+  return Array.from({ length: length - omittedCount + 1 }, (_, start) =>
+    requiredIndexes.toSpliced(start, omittedCount),
+  );
+}
+
+/** A mistyped word can match a few names by accident, but several words together rarely do. */
+function isTypoLikely({ words }: Query, literalMatches: RankedCandidate[]): boolean {
+  const [bestMatch] = literalMatches;
+  if (!bestMatch || bestMatch.match.cost > MAX_CONVINCING_COST) {
+    return true;
+  }
+  const isOneLongWord = words.length === 1 && words.join('').length >= MIN_AMBIGUOUS_WORD_LENGTH;
+  return (
+    isOneLongWord && !bestMatch.match.isExact && literalMatches.length < SUFFICIENT_MATCH_COUNT
+  );
 }
 
 /** Searches for the text as typed, then with typos corrected, then with a word left out. */
@@ -35,7 +52,7 @@ async function findMatches(pool: Pool, { text, focus }: SearchRequest): Promise<
     return [];
   }
   const literalMatches = await findCompleteMatches(query);
-  if (literalMatches.length >= SUFFICIENT_MATCH_COUNT || literalMatches[0]?.match.isExact) {
+  if (!isTypoLikely(query, literalMatches)) {
     return literalMatches;
   }
 
@@ -47,7 +64,8 @@ async function findMatches(pool: Pool, { text, focus }: SearchRequest): Promise<
   if (matches.length > 0 || relaxedIndexSets.length === 0) {
     return matches.sort((first, second) => second.score - first.score);
   }
-  return rankCandidates(query, await findCandidates(pool, query, relaxedIndexSets, focus), focus);
+  const candidates = await findCandidates(pool, correctedQuery, relaxedIndexSets, focus);
+  return rankCandidates(correctedQuery, candidates, focus);
 }
 
 export function createPostgresSearch(pool: Pool): SearchEngine {

@@ -9,7 +9,7 @@ import type { Place } from './place';
 // a term gives its type.
 
 const MAX_NAME_PREFIX_LENGTH = 20;
-const MAX_CONTEXT_PREFIX_LENGTH = 6;
+const MAX_CONTEXT_PREFIX_LENGTH = 12;
 const MAX_EXACT_NAME_LENGTH = 60;
 const MIN_PROMINENT_IMPORTANCE = 0.4;
 

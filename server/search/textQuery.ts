@@ -5,10 +5,12 @@ import { getCategoryTerm, getContextTerm, getNameTerm, STREET_TERM } from './ter
 // Builds tsquery expressions. A term cannot contain a quote or a backslash, because user text
 // reaches it only through splitWords.
 
+export function matchAny(expressions: string[]): string {
+  return `(${expressions.join('|')})`;
+}
+
 export function matchAnyTerm(terms: string[]): string {
-  return `(${removeDuplicates(terms)
-    .map((term) => `'${term}'`)
-    .join('|')})`;
+  return matchAny(removeDuplicates(terms).map((term) => `'${term}'`));
 }
 
 export function matchAll(expressions: string[]): string {
@@ -31,20 +33,37 @@ function getLocationTerms(token: Token): string[] {
   return token.type === 'text' && token.end - token.start === 1 ? [getContextTerm(token.text)] : [];
 }
 
+function listWordTokens({ tokens }: Query, wordIndex: number): Token[] {
+  return tokens.filter(({ start, end }) => wordIndex >= start && wordIndex < end);
+}
+
 /** Matches places that account for every word in `indexes`, one or more by name or category. */
-export function buildTextQuery({ tokens }: Query, indexes: number[]): string {
-  const tokensByWord = indexes.map((index) =>
-    tokens.filter(({ start, end }) => index >= start && index < end),
-  );
+export function buildTextQuery(query: Query, indexes: number[]): string {
+  const tokensByWord = indexes.map((index) => listWordTokens(query, index));
   const identityExpression = matchAnyTerm(tokensByWord.flat().flatMap(getIdentityTerms));
   if (indexes.length === 1) {
     return identityExpression;
   }
-  const wordExpressions = tokensByWord.map((wordTokens) =>
-    matchAnyTerm([
-      ...wordTokens.flatMap(getIdentityTerms),
-      ...wordTokens.flatMap(getLocationTerms),
-    ]),
+  const wordExpressions = tokensByWord.map((tokens) =>
+    matchAnyTerm([...tokens.flatMap(getIdentityTerms), ...tokens.flatMap(getLocationTerms)]),
   );
   return matchAll([identityExpression, ...wordExpressions]);
+}
+
+/**
+ * Matches places with two consecutive required words in their name. This tells "York Road" from
+ * all the roads of York. Undefined for a query of one word.
+ */
+export function buildNamePairQuery(query: Query): string | undefined {
+  const wordExpressions = query.requiredIndexes.map((index) =>
+    matchAnyTerm(
+      listWordTokens(query, index)
+        .filter(({ type }) => type === 'text')
+        .flatMap(getIdentityTerms),
+    ),
+  );
+  const pairs = wordExpressions
+    .slice(1)
+    .map((_, index) => matchAll(wordExpressions.slice(index, index + 2)));
+  return pairs.length > 0 ? matchAny(pairs) : undefined;
 }
