@@ -13,7 +13,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   mkdir: async () => {},
   readdir: async () => [],
 }));
-jest.mock('@mhpdev/react-native-speech', () => ({ getAvailableVoices: async () => [] }));
 jest.mock('@sayem314/react-native-keep-awake', () => ({ deactivateKeepAwake() {} }));
 jest.mock('react-native-audio-api', () => ({
   ...jest.requireActual('react-native-audio-api/lib/commonjs/mock'),

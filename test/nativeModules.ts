@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
+import type { OfflineVoice } from '../src/adapters/specs/NativeOfflineSpeech';
 
 // Importing this file registers fakes of the native side only, so that each library's own
 // JavaScript runs in the test. It must be imported before the libraries.
@@ -8,6 +9,11 @@ const eventEmitterMethods = { addListener() {}, removeListeners() {} };
 export const nativeModules = {
   ChildLock: { isEnabled: jest.fn(async () => false) },
   DevSettings: { ...eventEmitterMethods, addMenuItem() {} },
+  OfflineSpeech: {
+    listVoices: jest.fn(async (): Promise<OfflineVoice[]> => []),
+    speakText: jest.fn(async () => {}),
+    stopSpeech: jest.fn(),
+  },
   RNBootSplash: { hide: jest.fn(async () => {}) },
   RNCGeolocation: {
     ...eventEmitterMethods,

@@ -11,6 +11,11 @@ export function enterPlaybackSession(): void {
   });
 }
 
+/** Until the first activation the options are not applied, and iOS's default category holds. */
+export async function activateSession(): Promise<void> {
+  await AudioManager.setAudioSessionActivity(true);
+}
+
 /** Activates the microphone's session. Call `enterPlaybackSession` when the recording ends. */
 export async function enterRecordingSession(): Promise<void> {
   AudioManager.setAudioSessionOptions({
@@ -19,5 +24,5 @@ export async function enterRecordingSession(): Promise<void> {
     // Without 'mixWithOthers', other apps' audio stops and stays out of the recording.
     iosOptions: ['defaultToSpeaker'],
   });
-  await AudioManager.setAudioSessionActivity(true);
+  await activateSession();
 }

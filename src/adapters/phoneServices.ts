@@ -17,7 +17,7 @@ import { createMediaFiles } from './mediaFiles';
 import { createPhotoLibrary } from './photoLibrary';
 import { systemRandom } from './random';
 import { createSpeechEngine } from './speechEngine';
-import { systemService } from './system';
+import { createSystemService } from './system';
 import { systemClock } from './systemClock';
 import { createVoiceRecorder } from './voiceRecorder';
 
@@ -45,7 +45,7 @@ export function createPhoneServices(placeService: PlaceService): Services {
     accessibility: createAccessibility(),
     keepAwake,
     haptics,
-    system: systemService,
+    system: createSystemService(),
     locale: readLocale(),
     clock: systemClock,
     random: systemRandom,

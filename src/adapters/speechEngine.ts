@@ -1,53 +1,40 @@
-import Speech, { type EventProps } from '@mhpdev/react-native-speech';
-import { Platform, type EventSubscription } from 'react-native';
+import { waitForAbort } from '../sound/abortSignals';
 import type { SpeechEngine } from '../sound/soundServices';
+import { activateSession } from './audioSession';
+import NativeOfflineSpeech, { type OfflineVoice } from './specs/NativeOfflineSpeech';
 
-async function speakUntilEnd(
-  text: string,
-  options: { language: string; pitch: number },
-  signal: AbortSignal,
-): Promise<void> {
-  const utteranceId = await Speech.speak(text, options);
-  if (signal.aborted) return;
-  let subscriptions: EventSubscription[] = [];
-  await new Promise<void>((resolve, reject) => {
-    signal.addEventListener('abort', () => resolve());
-    subscriptions = [
-      Speech.onFinish(({ id }: EventProps) => {
-        if (id === utteranceId) resolve();
-      }),
-      Speech.onStopped(({ id }: EventProps) => {
-        if (id === utteranceId) resolve();
-      }),
-      Speech.onError(({ id }: EventProps) => {
-        if (id === utteranceId) reject(new Error(`Utterance ${id} failed.`));
-      }),
-    ];
-  }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
+/** The preferred accents when the device has no voice for the user's own region. */
+const FALLBACK_LANGUAGE_TAGS = ['de-DE', 'en-US', 'es-ES', 'fr-FR'];
+
+function selectVoice(voices: OfflineVoice[], languageTag: string): OfflineVoice | undefined {
+  // The id breaks a tie, so that the voice is the same at every launch.
+  const sortedVoices = [...voices].sort((a, b) => b.quality - a.quality || (a.id < b.id ? -1 : 1));
+  return (
+    sortedVoices.find((voice) => voice.languageTag === languageTag) ??
+    sortedVoices.find((voice) => FALLBACK_LANGUAGE_TAGS.includes(voice.languageTag)) ??
+    sortedVoices[0]
+  );
 }
 
-/**
- * A voice id is the language tag of an installed voice. Given a tag, iOS picks its standard voice,
- * whereas its list of voices includes novelty voices that the library does not mark.
- */
 export function createSpeechEngine(): SpeechEngine {
   return {
     async findOfflineVoice(languageTag) {
-      // iOS voices run on the device. The library omits Android's `isNetworkConnectionRequired`.
-      if (Platform.OS !== 'ios') return null;
-      const voices = await Speech.getAvailableVoices(languageTag.split('-')[0]);
-      const voice = voices.find(({ language }) => language === languageTag) ?? voices[0];
-      return voice?.language ?? null;
+      const [languageCode = languageTag] = languageTag.split('-');
+      const voices = await NativeOfflineSpeech.listVoices(languageCode);
+      return selectVoice(voices, languageTag)?.id ?? null;
     },
 
     async speakText(text, { voiceId, pitch }, signal) {
+      // In iOS's default category, speech would stop other apps' audio and obey the silent switch.
+      await activateSession();
       if (signal.aborted) return;
+
       // Stops synchronously with the abort, so that it cannot stop the next utterance.
-      const stopSpeech = (): void => void Speech.stop();
+      const stopSpeech = (): void => NativeOfflineSpeech.stopSpeech();
       signal.addEventListener('abort', stopSpeech);
       try {
-        // `ducking` and `silentMode` stay unset, because either would overwrite the audio session.
-        await speakUntilEnd(text, { language: voiceId, pitch }, signal);
+        const ended = NativeOfflineSpeech.speakText(text, voiceId, pitch);
+        await Promise.race([ended, waitForAbort(signal)]);
       } finally {
         signal.removeEventListener('abort', stopSpeech);
       }

@@ -7,7 +7,7 @@ const APP_CODE = { regex: '/src/', message: 'server/ and contract/ must not impo
 const DEVICE_LIBRARIES = {
   regex:
     '^(react-native-(nitro|audio-api|permissions|localize|haptic|bootsplash|image-picker|get-random)' +
-    '|@react-native-community/(geolocation|netinfo|image-editor)|@dr.pogodin/|@mhpdev/|@sayem314/)',
+    '|@react-native-community/(geolocation|netinfo|image-editor)|@dr.pogodin/|@sayem314/)',
   message: 'Only src/adapters may import a device library.',
 };
 const IMPURE_LIBRARIES = {

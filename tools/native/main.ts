@@ -3,7 +3,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findAutolinkingProblems, listNativePackages, readLinkedLibraries } from './autolinking';
 import { buildDebugBundle, buildReleaseBundle, findReleaseBundleProblems } from './bundles';
-import { findChildLockProblems, generateChildLockSources } from './childLockModule';
 import {
   checkAndroidResources,
   checkFonts,
@@ -11,6 +10,7 @@ import {
   checkXcodeProject,
 } from './projectChecks';
 import { PLATFORMS } from './projectFiles';
+import { findTurboModuleProblems, generateTurboModuleSources } from './turboModules';
 
 function reportCheck(name: string, problems: string[]): void {
   console.log(`${problems.length === 0 ? 'ok  ' : 'FAIL'} ${name}`);
@@ -25,7 +25,10 @@ function runChecks(outputDirectory: string): void {
   reportCheck('Android resources', checkAndroidResources());
   reportCheck('fonts', checkFonts());
   reportCheck('permissions', checkPermissions(libraries));
-  reportCheck('codegen', findChildLockProblems(generateChildLockSources(outputDirectory)));
+  reportCheck(
+    'codegen',
+    generateTurboModuleSources(outputDirectory).flatMap(findTurboModuleProblems),
+  );
 
   const modulePaths: string[] = [];
   for (const platform of PLATFORMS) {
