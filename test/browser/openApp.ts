@@ -15,12 +15,19 @@ const BACK_HANDLER_MESSAGE = 'BackHandler is not supported on web and should not
 /** Allows for Vite's first dependency bundling, and for a whole trip, on a slow machine. */
 const TIMEOUT_MS = 120_000;
 
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
 export type Seed = (context: StorageContext) => void;
 
 export interface OpenedApp {
   page: Page;
   /** Console errors and uncaught exceptions so far. */
   errors: string[];
+}
+
+interface PageOptions {
+  viewport?: { width: number; height: number };
+  pixelRatio?: number;
 }
 
 /**
@@ -30,16 +37,18 @@ export interface OpenedApp {
 export async function openApp(
   browser: Browser,
   url: string,
-  options: { seed?: Seed; viewport?: { width: number; height: number }; pixelRatio?: number } = {},
+  options: PageOptions & { seed?: Seed } = {},
 ): Promise<OpenedApp> {
-  const { seed, viewport = { width: 390, height: 844 }, pixelRatio } = options;
-  const localStorage = seed ? [{ name: SAVED_DEVICE_KEY, value: await seedDevice(seed) }] : [];
-  const page = await browser.newPage({
-    viewport,
-    deviceScaleFactor: pixelRatio,
-    storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
-  });
+  const app = await openBlankPage(browser, options);
+  await installApp(app, url, options.seed);
+  return app;
+}
 
+export async function openBlankPage(
+  browser: Browser,
+  { viewport = PHONE_VIEWPORT, pixelRatio }: PageOptions,
+): Promise<OpenedApp> {
+  const page = await browser.newPage({ viewport, deviceScaleFactor: pixelRatio });
   page.setDefaultTimeout(TIMEOUT_MS);
 
   const errors: string[] = [];
@@ -48,14 +57,37 @@ export async function openApp(
     const text = message.text();
     if (message.type() === 'error' && text !== BACK_HANDLER_MESSAGE) errors.push(text);
   });
-  await page.goto(url);
+  return { page, errors };
+}
+
+/** Launches a fresh install in the page, which costs far less than opening another page. */
+export async function installApp(
+  { page, errors }: OpenedApp,
+  url: string,
+  seed?: Seed,
+): Promise<void> {
+  // The previous install saves its data as it unloads, so it must be gone first.
+  await page.goto('about:blank');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin: new URL(url).origin,
+    storageTypes: 'indexeddb',
+  });
+  await session.detach();
+  errors.length = 0;
+
+  const seedScript = await page.addInitScript(([key, value]) => localStorage.setItem(key, value), [
+    SAVED_DEVICE_KEY,
+    seed ? await seedDevice(seed) : 'null',
+  ] as const);
   try {
+    await page.goto(url);
     await page.waitForFunction(() => (frames[0] ?? window).simulator !== undefined);
   } catch (cause) {
-    await page.close();
     throw new Error(`The app at ${url} did not launch: ${errors.join('\n')}`, { cause });
+  } finally {
+    await seedScript.dispose();
   }
-  return { page, errors };
 }
 
 async function seedDevice(seed: Seed): Promise<string> {

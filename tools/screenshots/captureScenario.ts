@@ -1,7 +1,12 @@
 import path from 'node:path';
-import type { Browser, CDPSession, Page } from 'playwright-core';
+import type { Browser, CDPSession } from 'playwright-core';
 import { createAppDriver } from '../../test/browser/appDriver';
-import { openApp } from '../../test/browser/openApp';
+import {
+  installApp,
+  openBlankPage,
+  PHONE_VIEWPORT,
+  type OpenedApp,
+} from '../../test/browser/openApp';
 import { formatSize, type DeviceSize } from './deviceSizes';
 import type { Scenario } from './scenario';
 
@@ -18,13 +23,29 @@ export interface CaptureOptions {
   sizes: DeviceSize[];
 }
 
+/** A page that captures one scenario after another. */
+interface CapturePage extends OpenedApp {
+  /** The safe-area override lasts as long as this session. */
+  session: CDPSession;
+}
+
 interface Variant {
   size: DeviceSize;
   textScale: number;
 }
 
+export async function openCapturePage({
+  browser,
+  pixelRatio,
+}: CaptureOptions): Promise<CapturePage> {
+  const { page, errors } = await openBlankPage(browser, { pixelRatio });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  return { page, errors, session: await page.context().newCDPSession(page) };
+}
+
 /** Writes the scenario's screenshots and returns their count. Throws on a console error. */
 export async function captureScenario(
+  capturePage: CapturePage,
   scenario: Scenario,
   options: CaptureOptions,
 ): Promise<number> {
@@ -33,26 +54,28 @@ export async function captureScenario(
     textScales.map((textScale) => ({ size, textScale })),
   );
   const batches = scenario.isTransient ? variants.map((variant) => [variant]) : [variants];
-  for (const batch of batches) await captureVariants(scenario, batch, options);
+  for (const batch of batches) await captureVariants(capturePage, scenario, batch, options);
   return variants.length;
 }
 
 async function captureVariants(
+  capturePage: CapturePage,
   scenario: Scenario,
   variants: Variant[],
-  { browser, previewUrl, outputDirectory, language, pixelRatio }: CaptureOptions,
+  { previewUrl, outputDirectory, language }: CaptureOptions,
 ): Promise<void> {
   const url = `${previewUrl}app.html?language=${language}&platform=${scenario.platform ?? 'ios'}`;
-  const { page, errors } = await openApp(browser, url, { seed: scenario.seed, pixelRatio });
+  const { page, errors, session } = capturePage;
   try {
-    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
+    await page.setViewportSize(PHONE_VIEWPORT);
+    await installApp(capturePage, url, scenario.seed);
     await scenario.reachState(createAppDriver(page, language));
     await page.evaluate(() => window.simulator.stopClock());
     // A finger leaves no hover state behind.
     await page.mouse.move(0, 0);
     for (const variant of variants) {
-      await applyVariant(page, session, variant, scenario.isKeyboardOpen);
+      await applyVariant(capturePage, variant, scenario.isKeyboardOpen);
       const name = variant.textScale === 1 ? scenario.name : `${scenario.name}-largeText`;
       const fileName = `${name}-${formatSize(variant.size)}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });
@@ -60,8 +83,6 @@ async function captureVariants(
   } catch (error) {
     errors.push(String(error));
     await page.screenshot({ path: path.join(outputDirectory, `${scenario.name}-FAILED.png`) });
-  } finally {
-    await page.close();
   }
 
   const { expectedError } = scenario;
@@ -70,8 +91,7 @@ async function captureVariants(
 }
 
 async function applyVariant(
-  page: Page,
-  session: CDPSession,
+  { page, session }: CapturePage,
   { size, textScale }: Variant,
   isKeyboardOpen = false,
 ): Promise<void> {

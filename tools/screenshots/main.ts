@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { build, preview } from 'vite';
 import { launchChromium } from '../../test/browser/launchChromium';
 import { getLocalUrl, PREVIEW_CONFIG } from '../../test/browser/previewServer';
-import { captureScenario, type CaptureOptions } from './captureScenario';
+import { captureScenario, openCapturePage, type CaptureOptions } from './captureScenario';
 import { DEVICE_SIZES, formatSize } from './deviceSizes';
 import type { Scenario } from './scenario';
 import { ALL_SCENARIOS } from './scenarios/allScenarios';
@@ -69,17 +69,21 @@ async function captureScenarios(scenarios: Scenario[], options: CaptureOptions):
   const failedNames: string[] = [];
 
   async function runWorker(): Promise<void> {
+    const capturePage = await openCapturePage(options);
     for (const scenario of queue) {
       try {
-        console.log(`${scenario.name}: ${await captureScenario(scenario, options)} screenshots`);
+        const screenshotCount = await captureScenario(capturePage, scenario, options);
+        console.log(`${scenario.name}: ${screenshotCount} screenshots`);
       } catch (error) {
         failedNames.push(scenario.name);
         console.error(`${scenario.name}: ${error}`);
       }
     }
+    // An idle Journey would keep animating.
+    await capturePage.page.close();
   }
 
-  const pageCount = Math.min(MAX_PAGE_COUNT, availableParallelism());
+  const pageCount = Math.min(MAX_PAGE_COUNT, availableParallelism(), scenarios.length);
   await Promise.all(Array.from({ length: pageCount }, runWorker));
   if (failedNames.length > 0) throw new Error(`Failed scenarios: ${failedNames.join(', ')}`);
 }
