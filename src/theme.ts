@@ -21,7 +21,7 @@ export const colors = {
   controlOff: '#7C7A92',
   scrim: 'rgba(43, 42, 76, 0.62)',
   deepScrim: 'rgba(43, 42, 76, 0.9)',
-  nightScrim: 'rgba(14, 13, 44, 0.5)',
+  nightScrim: 'rgba(18, 15, 72, 0.52)',
   clockWedge: '#E34F38',
   slotEmpty: '#6256BC',
   slotOutline: '#8479D6',

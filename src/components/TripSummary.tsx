@@ -13,7 +13,7 @@ import { useLayout } from './useLayout';
 export function TripSummary({ durationSec }: { durationSec: number }): ReactElement {
   const { t, i18n } = useTranslation();
   const { clock, locale } = useServices();
-  const { isLargeText, isTablet } = useLayout();
+  const { isLargeText, isNarrow, isTablet } = useLayout();
   const arrivalTimeMs = clock.getWallTimeMs() + durationSec * 1000;
   const pieceSec = Math.max(1, Math.round(durationSec / PIECE_COUNT));
 
@@ -36,7 +36,10 @@ export function TripSummary({ durationSec }: { durationSec: number }): ReactElem
       caption: t('summary.perPiece'),
     },
   ];
-  const hasLongValue = figures.some(({ value }) => value.length > 8);
+  // The three figures share a row, so longer ones take a smaller style.
+  const characterCount = figures.map(({ value }) => value).join('').length;
+  const roomyVariant = characterCount <= 21 ? 'figure' : 'section';
+  const valueVariant = isNarrow || characterCount > 26 ? 'caption' : roomyVariant;
 
   return (
     <View style={styles.summary}>
@@ -46,7 +49,7 @@ export function TripSummary({ durationSec }: { durationSec: number }): ReactElem
           accessible
           style={[styles.figure, isLargeText && !isTablet && styles.fullRow]}
         >
-          <AppText variant={hasLongValue ? 'caption' : 'section'} align="center">
+          <AppText variant={valueVariant} align="center">
             {value}
           </AppText>
           <AppText variant="small" color={colors.textSecondary} align="center">

@@ -133,6 +133,8 @@ export const app: Translation<typeof englishApp> = {
     lockOnMessage: 'Kleine Finger bleiben in der App.',
     menuHint:
       'Halte unterwegs die Ecke oben rechts 3 Sekunden gedrückt, um das Elternmenü zu öffnen.',
+    keepTitle: 'Das Puzzle geht weiter',
+    keepMessage: 'Die Teile bleiben liegen, und die übrigen folgen der neuen Fahrt.',
     keepPuzzle: 'Puzzle behalten',
     freshPuzzle: 'Neues Puzzle starten',
   },
@@ -165,7 +167,7 @@ export const app: Translation<typeof englishApp> = {
     offline: 'Keine Live-Fahrzeit',
     childLock: 'Die Kindersicherung ist an',
     parentMenu: 'Elternmenü',
-    parentMenuHint: '3 Sekunden gedrückt halten',
+    parentMenuHint: 'Für Erwachsene: Halte die Ecke 3 Sekunden gedrückt, um das Menü zu öffnen.',
     arrivalPrompt: 'Sind wir da?',
   },
   menu: {

@@ -126,6 +126,8 @@ export const app = {
     lockOnTitle: 'The child lock is on',
     lockOnMessage: 'Little fingers stay inside the app.',
     menuHint: 'On the way, hold the top right corner for 3 seconds to open the parent menu.',
+    keepTitle: 'The puzzle can carry on',
+    keepMessage: 'The pieces so far stay, and the rest follow the new drive.',
     keepPuzzle: 'Keep this puzzle',
     freshPuzzle: 'Start a fresh puzzle',
   },
@@ -158,7 +160,7 @@ export const app = {
     offline: 'No live travel time',
     childLock: 'The child lock is on',
     parentMenu: 'Parent menu',
-    parentMenuHint: 'Hold for 3 seconds',
+    parentMenuHint: 'Grown-ups: hold the corner for 3 seconds to open the menu.',
     arrivalPrompt: 'Are we there?',
   },
   menu: {

@@ -131,6 +131,8 @@ export const app: Translation<typeof englishApp> = {
     lockOnMessage: 'Los deditos no salen de la app.',
     menuHint:
       'Por el camino, mantén pulsada 3 segundos la esquina superior derecha para abrir el menú de adultos.',
+    keepTitle: 'El puzle puede seguir',
+    keepMessage: 'Las piezas puestas se quedan, y las demás siguen el nuevo trayecto.',
     keepPuzzle: 'Seguir con este puzle',
     freshPuzzle: 'Empezar otro puzle',
   },
@@ -163,7 +165,7 @@ export const app: Translation<typeof englishApp> = {
     offline: 'Sin datos en tiempo real',
     childLock: 'Bloqueo infantil activado',
     parentMenu: 'Menú de adultos',
-    parentMenuHint: 'Mantén pulsado 3 segundos',
+    parentMenuHint: 'Para mayores: mantén pulsada la esquina 3 segundos para abrir el menú.',
     arrivalPrompt: '¿Ya llegamos?',
   },
   menu: {

@@ -134,6 +134,8 @@ export const app: Translation<typeof englishApp> = {
     lockOnMessage: 'Les petits doigts restent dans l’app.',
     menuHint:
       'En route, appuie 3 secondes sur le coin en haut à droite pour ouvrir le menu parents.',
+    keepTitle: 'Le puzzle peut continuer',
+    keepMessage: 'Les pièces posées restent, et les autres suivent le nouveau trajet.',
     keepPuzzle: 'Garder ce puzzle',
     freshPuzzle: 'Nouveau puzzle',
   },
@@ -166,7 +168,7 @@ export const app: Translation<typeof englishApp> = {
     offline: 'Pas de durée en direct',
     childLock: 'Sécurité enfant activée',
     parentMenu: 'Menu parents',
-    parentMenuHint: 'Appuie pendant 3 secondes',
+    parentMenuHint: 'Pour les grands : appuie 3 secondes sur le coin pour ouvrir le menu.',
     arrivalPrompt: 'On est arrivés ?',
   },
   menu: {

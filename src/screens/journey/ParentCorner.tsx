@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useServices } from '../../appContext';
 import { Icon } from '../../components/Icon';
+import { showNotice } from '../../components/NoticeHost';
 import { useEasedValue } from '../../components/useEasedValue';
 import { colors, radii, sizes } from '../../theme';
 
@@ -31,6 +32,7 @@ export function ParentCorner({ onOpen }: { onOpen: () => void }): ReactElement {
       delayLongPress={HOLD_DURATION_MS}
       onPressIn={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
+      onPress={() => showNotice(t('journey.parentMenuHint'))}
       onLongPress={handleLongPress}
       // TalkBack sends the `activate` action; VoiceOver sends an accessibility tap.
       accessibilityActions={[{ name: 'activate' }]}

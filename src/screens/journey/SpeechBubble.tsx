@@ -6,7 +6,7 @@ import { useEasedValue } from '../../components/useEasedValue';
 import { colors, spacing, tints } from '../../theme';
 
 const MAX_NOTE_COUNT = 10;
-const NOTES_PER_ROW = 5;
+const MAX_NOTES_PER_ROW = 5;
 const NOTE_COLORS = [
   colors.clockWedge,
   colors.link,
@@ -34,7 +34,9 @@ export function SpeechBubble({
   const { t } = useTranslation();
   const opacity = useEasedValue(1, { durationMs: 250, from: 0 });
   const noteCount = Math.min(songCount ?? 0, MAX_NOTE_COUNT);
-  const iconSize = (noteCount > NOTES_PER_ROW ? 24 : 30) * scale;
+  const rowCount = noteCount > MAX_NOTES_PER_ROW ? 2 : 1;
+  const iconSize = (rowCount === 2 ? 26 : 30) * scale;
+  const rowWidth = Math.ceil(iconSize * Math.ceil(noteCount / rowCount)) + 1;
 
   return (
     <Animated.View
@@ -52,7 +54,7 @@ export function SpeechBubble({
       {songCount === null && (
         <Icon name="speaker-high" size={iconSize} color={colors.textDisplay} />
       )}
-      <View style={[styles.notes, { maxWidth: Math.ceil(iconSize * NOTES_PER_ROW) + 1 }]}>
+      <View style={[styles.notes, { maxWidth: rowWidth }]}>
         {Array.from({ length: noteCount }, (_, index) => (
           <Icon
             key={index}

@@ -2,14 +2,14 @@ import type { Coordinates } from '@child-travel-time/contract/coordinates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStoredData } from '../../appContext';
-import { AppText } from '../../components/AppText';
+
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { Section } from '../../components/Section';
 import { StateMessage } from '../../components/StateMessage';
 import { useLayout } from '../../components/useLayout';
 import { sortPinnedFirst, type LabelledPoint, type Place } from '../../domain/place';
-import { colors } from '../../theme';
+
 import { LoadingRows } from './LoadingRows';
 import { PlaceList } from './PlaceList';
 import { RecentSearches } from './RecentSearches';
@@ -72,20 +72,13 @@ export function SearchContent({
     case 'loading':
       return <LoadingRows />;
     case 'found':
-      return (
-        <>
-          {isWide && search.results.length > COLUMN_RESULT_COUNT ? (
-            <Columns
-              first={renderResults(search.results.slice(0, COLUMN_RESULT_COUNT))}
-              second={renderResults(search.results.slice(COLUMN_RESULT_COUNT))}
-            />
-          ) : (
-            renderResults(search.results)
-          )}
-          <AppText variant="small" color={colors.textSecondary} align="center">
-            {t('common.mapCredit')}
-          </AppText>
-        </>
+      return isWide && search.results.length > COLUMN_RESULT_COUNT ? (
+        <Columns
+          first={renderResults(search.results.slice(0, COLUMN_RESULT_COUNT))}
+          second={renderResults(search.results.slice(COLUMN_RESULT_COUNT))}
+        />
+      ) : (
+        renderResults(search.results)
       );
     case 'noResults':
       return (

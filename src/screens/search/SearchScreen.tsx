@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import car from '../../../assets/images/car/whole.webp';
 import signpost from '../../../assets/images/scenery/signpost.webp';
 import { useStoredData } from '../../appContext';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ParentScreen } from '../../components/ParentScreen';
 import { useStoreWriter } from '../../components/useStoreWriter';
@@ -11,6 +12,7 @@ import type { LabelledPoint } from '../../domain/place';
 import type { ScreenProps } from '../../routes';
 import { savePlace } from '../../storage/places';
 import { saveSearchEntry } from '../../storage/searchEntries';
+import { colors } from '../../theme';
 import { SearchContent } from './SearchContent';
 import { SearchField } from './SearchField';
 import { usePlaceSearch } from './usePlaceSearch';
@@ -56,14 +58,21 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
       hero={HERO}
       isFullWidth
       footer={
-        purpose === 'newTrip' && (
-          <Button
-            variant="secondary"
-            icon="timer"
-            label={t('common.useTimer')}
-            onPress={openTimer}
-          />
-        )
+        <>
+          {search.status === 'found' && (
+            <AppText variant="small" color={colors.textSecondary} align="center">
+              {t('common.mapCredit')}
+            </AppText>
+          )}
+          {purpose === 'newTrip' && (
+            <Button
+              variant="secondary"
+              icon="timer"
+              label={t('common.useTimer')}
+              onPress={openTimer}
+            />
+          )}
+        </>
       }
     >
       <SearchField

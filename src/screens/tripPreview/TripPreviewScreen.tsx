@@ -8,6 +8,7 @@ import { ChildLockReminder } from '../../components/ChildLockReminder';
 import { ChoiceTiles } from '../../components/ChoiceTiles';
 import { Columns } from '../../components/Columns';
 import { ParentScreen } from '../../components/ParentScreen';
+import { StateMessage } from '../../components/StateMessage';
 import { useLayout } from '../../components/useLayout';
 import type { Place } from '../../domain/place';
 import type { ScreenProps } from '../../routes';
@@ -50,6 +51,13 @@ export function TripPreviewScreen({ navigation, route }: ScreenProps<'TripPrevie
         onChange={() => navigation.popTo('Search', { purpose })}
       />
       <PlanAdvice plan={plan} isApproximate={isApproximate} onRetry={retry} />
+      {purpose === 'changeDestination' && plan.status === 'ready' && (
+        <StateMessage
+          illustration="searchPrompt"
+          title={t('preview.keepTitle')}
+          message={t('preview.keepMessage')}
+        />
+      )}
     </>
   );
   const hasTwoColumns = canFollowLocation && purpose === 'newTrip';
