@@ -28,7 +28,7 @@ const mockContext = {
   destination: 'destination',
   resume: jest.fn(async () => {}),
   suspend: jest.fn(async () => {}),
-  decodeAudioData: jest.fn(async (_input: unknown) => 'decoded buffer'),
+  decodeAudioData: jest.fn(async () => 'decoded buffer'),
   createGain: jest.fn(createGainNode),
   createBufferSource: jest.fn(createSourceNode),
 };

@@ -39,7 +39,7 @@ export const voice: typeof englishVoice = {
     songsLeft_one: 'Die Fahrt dauert noch etwa so lang wie ein Lied.',
     songsLeft_other: 'Die Fahrt dauert noch etwa so lang wie {{count}} Lieder.',
     manySongsLeft: 'Es dauert noch viele Lieder. Wir können uns ausruhen.',
-    lookOutside1: 'Schau in den Himmel. Was siehst du da oben?',
+    lookOutside1: 'Schau in den Himmel. Siehst du Wolken?',
     lookOutside2: 'Schau aus dem Fenster. Findest du etwas Grünes?',
     lookOutside3: 'Siehst du ein Haus? Wer da wohl wohnt?',
     lookOutside4: 'Schau nach draußen. Wie ist das Wetter heute?',

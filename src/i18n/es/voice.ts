@@ -39,7 +39,7 @@ export const voice: typeof englishVoice = {
     songsLeft_one: 'Más o menos una canción más, y estaremos allí.',
     songsLeft_other: 'Unas {{count}} canciones más, y estaremos allí.',
     manySongsLeft: 'Quedan muchas canciones, así que podemos descansar.',
-    lookOutside1: 'Mira el cielo. ¿Qué ves ahí arriba?',
+    lookOutside1: 'Mira el cielo. ¿Ves alguna nube?',
     lookOutside2: 'Mira por la ventana. ¿Encuentras algo verde?',
     lookOutside3: '¿Ves una casa? ¿Quién vivirá ahí?',
     lookOutside4: 'Mira afuera. ¿Qué tiempo hace hoy?',

@@ -39,7 +39,7 @@ export const voice: typeof englishVoice = {
     songsLeft_one: 'Encore environ une chanson, et nous y serons.',
     songsLeft_other: 'Encore environ {{count}} chansons, et nous y serons.',
     manySongsLeft: 'Il reste beaucoup de chansons. Nous pouvons nous reposer.',
-    lookOutside1: 'Regarde le ciel. Que vois-tu là-haut ?',
+    lookOutside1: 'Regarde le ciel. Vois-tu des nuages ?',
     lookOutside2: 'Regarde par la fenêtre. Vois-tu quelque chose de vert ?',
     lookOutside3: 'Vois-tu une maison ? Je me demande qui habite là.',
     lookOutside4: 'Regarde dehors. Quel temps fait-il aujourd’hui ?',
