@@ -24,6 +24,17 @@ function serializeError(error: FastifyError): {
   return { type: error.name, code, message: '[redacted]', stack: stackFrames.join('\n') };
 }
 
+/** Replaces the warnings that Fastify writes, with the URL, even when request logging is off. */
+class PrivateLogController extends LogController {
+  override replyAlreadySent(_error: Error, request: FastifyRequest): void {
+    request.log.warn('The reply was already sent');
+  }
+
+  override headersAlreadySent(_error: Error, request: FastifyRequest): void {
+    request.log.warn('The headers were already sent');
+  }
+}
+
 export function createLoggingOptions(
   stream: LogStream,
 ): Pick<FastifyServerOptions, 'logger' | 'logController'> {
@@ -32,7 +43,7 @@ export function createLoggingOptions(
       stream,
       serializers: { err: serializeError, req: ({ method }) => ({ method }) },
     },
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new PrivateLogController({ disableRequestLogging: true }),
   };
 }
 

@@ -26,7 +26,11 @@ class PbfParser extends OSMTransform {
 }
 
 export async function assertPbfFile(path: string): Promise<void> {
-  const header = await buffer(createReadStream(path, { end: HEADER_SEARCH_BYTES }));
+  const header = await buffer(createReadStream(path, { end: HEADER_SEARCH_BYTES })).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw new Error(`Cannot read ${path} (${error.code}).`, { cause: error });
+    },
+  );
   if (!header.includes(HEADER_SIGNATURE)) {
     throw new Error(`${path} is not an OpenStreetMap PBF file (.osm.pbf).`);
   }

@@ -16,7 +16,7 @@ import {
 
 // A point this close to a road is on the map. One farther away may lie beyond the map's edge,
 // where snapping would give a plausible but wrong time.
-const ROADSIDE_DISTANCE_M = 200;
+export const ROADSIDE_DISTANCE_M = 200;
 
 export async function hasGraphTiles(graphDirectory: string): Promise<boolean> {
   const fileNames = await readdir(getTileDirectory(graphDirectory), { recursive: true }).catch(

@@ -2,7 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-export interface CommandResult {
+interface CommandResult {
   exitCode: number | null;
   stdout: string;
   stderr: string;
