@@ -51,17 +51,25 @@ test.each([0, -1])('pickPhoto rejects and deletes a corrupt file of size %d', as
   expect([...filePaths]).toEqual([]);
 });
 
-test('saveSquareCrop requests the square as a JPEG of 1024 px', async () => {
+test('saveSquareCrop requests the square, inset by 2 px, as a JPEG of 1024 px', async () => {
   await library.saveSquareCrop(photo, crop, 'a.jpg');
   expect(cropImage).toHaveBeenCalledWith(
     photo.uri,
     expect.objectContaining({
-      offset: { x: 500, y: 0 },
-      size: { width: 2000, height: 2000 },
+      offset: { x: 502, y: 2 },
+      size: { width: 1996, height: 1996 },
       displaySize: { width: 1024, height: 1024 },
       format: 'jpeg',
     }),
   );
+});
+
+test("a crop at the photo's edge stays inside the bitmap that Android decodes at half size", async () => {
+  const largePhoto = { ...photo, width: 3072, height: 2304 };
+  await library.saveSquareCrop(largePhoto, { x: 871, y: 0, size: 2201 }, 'a.jpg');
+  const { offset, size } = cropImage.mock.calls[0][1];
+  const halvedRightEdge = Math.round(offset.x / 2) + Math.round(size.width / 2);
+  expect(halvedRightEdge).toBeLessThanOrEqual(largePhoto.width / 2);
 });
 
 test('saveSquareCrop moves the result out of the cache', async () => {

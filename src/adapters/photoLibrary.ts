@@ -7,6 +7,9 @@ import { unlinkIfExists, type DeviceMediaFiles } from './mediaFiles';
 
 const JPEG_QUALITY = 0.9;
 const MAX_PICKED_SIZE_PX = 3 * PHOTO_SIZE_PX;
+// On Android the editor halves a crop of 2048 px or more, and rounds its offset and size up. At the
+// photo's edge, the crop would then exceed the bitmap and fail.
+const CROP_INSET_PX = 2;
 const ANDROID_PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 const PICKER_OPTIONS: ImageLibraryOptions = {
@@ -33,9 +36,10 @@ export function createPhotoLibrary(mediaFiles: DeviceMediaFiles): PhotoLibrary {
     },
 
     async saveSquareCrop(photo, { x, y, size }, path) {
+      const insetSize = size - 2 * CROP_INSET_PX;
       const croppedImage = await ImageEditor.cropImage(photo.uri, {
-        offset: { x, y },
-        size: { width: size, height: size },
+        offset: { x: x + CROP_INSET_PX, y: y + CROP_INSET_PX },
+        size: { width: insetSize, height: insetSize },
         displaySize: { width: PHOTO_SIZE_PX, height: PHOTO_SIZE_PX },
         format: 'jpeg',
         quality: JPEG_QUALITY,
