@@ -28,7 +28,7 @@ function createScenario(name: string, steps: Step[], options?: Partial<Scenario>
 
 /** A label that names a slot matches the last slot that has it. */
 function getText(app: AppDriver, key: TextKey): string {
-  return app.t(key, { ns: 'settings', slot: '', count: 0 });
+  return app.t(key, { ns: 'settings', slot: '', defaultValue: key });
 }
 
 function pressText(key: TextKey): Step {
