@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
+
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from './appContext';
 import { NoticeHost } from './components/NoticeHost';
@@ -18,7 +18,6 @@ export function App({ services }: { services: Services }): ReactElement {
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider>
-          <StatusBar barStyle="dark-content" />
           <CrashBoundary cause="storage" logger={services.logger}>
             {() => (
               <RuntimeProvider>

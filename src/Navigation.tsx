@@ -30,6 +30,14 @@ const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.background },
 };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  statusBarStyle: 'dark',
+  animation: 'fade',
+  animationDuration: 250,
+  // By default iOS 26 swipes back from anywhere, which takes over a drag on a slider.
+  fullScreenGestureEnabled: false,
+} as const;
 const TRIP_SCREENS = ['Journey', 'Arrival'];
 const CHILD_SCREENS = [...TRIP_SCREENS, 'Home', 'Album'];
 
@@ -55,13 +63,10 @@ export function Navigation({ isRecovering }: { isRecovering: boolean }): ReactEl
       onReady={handleScreenChange}
       onStateChange={handleScreenChange}
     >
-      <Stack.Navigator
-        initialRouteName={initialRouteName}
-        screenOptions={{ headerShown: false, animation: 'fade', animationDuration: 250 }}
-      >
+      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Album" component={AlbumScreen} />
-        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+        <Stack.Group screenOptions={{ gestureEnabled: false, statusBarHidden: true }}>
           <Stack.Screen name="Journey" component={JourneyScreen} />
           <Stack.Screen name="Arrival" component={ArrivalScreen} />
         </Stack.Group>

@@ -34,7 +34,7 @@ export function Dialog({ onDismiss, children }: DialogProps): ReactElement {
             { paddingBottom: insets.bottom + spacing.l },
           ]}
         >
-          <View onAccessibilityEscape={onDismiss} style={styles.card}>
+          <View collapsable={false} onAccessibilityEscape={onDismiss} style={styles.card}>
             {children}
           </View>
         </ScrollView>

@@ -22,6 +22,8 @@ export function Picture({
       aria-hidden
       accessibilityIgnoresInvertColors
       fadeDuration={0}
+      // Android would decode a bundled picture over 2,048 px wide at half its size.
+      resizeMethod={typeof source === 'number' ? 'none' : 'auto'}
       source={source}
       resizeMode={resizeMode}
       style={[{ width, height }, style]}

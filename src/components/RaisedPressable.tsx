@@ -18,6 +18,7 @@ export function RaisedPressable({
   edgeColor,
   edgeHeight,
   radius,
+  isStretched,
   faceStyle,
   style,
   children,
@@ -46,7 +47,8 @@ export function RaisedPressable({
           radius={radius}
           isPressed={pressed}
           faceStyle={faceStyle}
-          style={{ flexGrow: 1 }}
+          isStretched={isStretched}
+          style={isStretched && { flexGrow: 1 }}
         >
           {children}
         </RaisedSurface>

@@ -7,6 +7,11 @@ export interface SurfaceAppearance {
   edgeColor?: string;
   edgeHeight?: number;
   radius?: number;
+  /**
+   * Grows the face to a height that the layout gives from outside. It is off by default, because
+   * Yoga would otherwise stretch a surface whose height comes from its content.
+   */
+  isStretched?: boolean;
   /** The layout of the children. */
   faceStyle?: StyleProp<ViewStyle>;
 }
@@ -24,6 +29,7 @@ export function RaisedSurface({
   edgeHeight = sizes.edge,
   radius = radii.panel,
   isPressed = false,
+  isStretched = false,
   faceStyle,
   style,
   children,
@@ -38,7 +44,7 @@ export function RaisedSurface({
       />
       <View
         style={[
-          { flexGrow: 1, backgroundColor: color, borderRadius: radius },
+          { flexGrow: isStretched ? 1 : 0, backgroundColor: color, borderRadius: radius },
           { transform: [{ translateY: isPressed ? edgeHeight : 0 }] },
           faceStyle,
         ]}

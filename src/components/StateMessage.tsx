@@ -8,6 +8,7 @@ import {
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Picture } from './Picture';
+import { useAnnouncement } from './useAnnouncement';
 import { useLayout } from './useLayout';
 
 export interface StateMessageProps {
@@ -26,6 +27,7 @@ export function StateMessage({
   children,
 }: StateMessageProps): ReactElement {
   const { isShort, isNarrow } = useLayout();
+  useAnnouncement(title);
   const pictureHeight = isShort || isNarrow ? 104 : 148;
   return (
     <View style={styles.container}>
@@ -35,7 +37,7 @@ export function StateMessage({
         height={pictureHeight}
         style={styles.picture}
       />
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText variant={isNarrow ? 'section' : 'figure'} role="heading" align="center">
           {title}
         </AppText>

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import bear from '../../../assets/images/characters/bear-party.webp';
 import bunny from '../../../assets/images/characters/bunny-party.webp';
 import { useAccessibility, useRuntime, useServices } from '../../appContext';
@@ -50,7 +50,6 @@ export function ArrivalScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <StatusBar hidden />
       <Celebration />
       <FinishedPuzzle {...picture} />
       <View style={[styles.stage, stage]}>

@@ -6,6 +6,7 @@ import hand from '../../../assets/images/scenery/hand.webp';
 import { useAccessibility } from '../../appContext';
 import { Picture } from '../../components/Picture';
 import { CARD_ASPECT_RATIO, RewardCard } from '../../components/RewardCard';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useEasedValue } from '../../components/useEasedValue';
 import type { RewardCardId } from '../../domain/rewardCards';
 
@@ -32,6 +33,7 @@ export function FlippingCard({
   const { isReduceMotionEnabled } = useAccessibility();
   const progress = useEasedValue(isFlipped ? 1 : 0, { durationMs: FLIP_DURATION_MS });
   const title = t(`content:cards.${cardId}`);
+  useAnnouncement(isFlipped ? title : null);
   const backWidth = backHeight * CARD_BACK_ASPECT_RATIO;
 
   function interpolateHalves(
@@ -79,7 +81,7 @@ export function FlippingCard({
           accessible
           role="img"
           aria-label={title}
-          aria-live="polite"
+
           style={[styles.face, faceStyle]}
         >
           <RewardCard cardId={cardId} caption={title} width={faceHeight * CARD_ASPECT_RATIO} />

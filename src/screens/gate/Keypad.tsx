@@ -27,6 +27,7 @@ export function Keypad({ disabled, onDigit, onDelete, onSubmit }: KeypadProps): 
   const gap = { gap: isCompact ? spacing.xs : spacing.s };
   const keyProps = {
     disabled,
+    isStretched: true,
     radius: radii.card,
     style: styles.key,
     faceStyle: styles.keyFace,

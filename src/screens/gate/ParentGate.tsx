@@ -5,8 +5,10 @@ import owlAsleep from '../../../assets/images/characters/owl-asleep.webp';
 import owlPeeking from '../../../assets/images/characters/owl-peeking.webp';
 import { AppText } from '../../components/AppText';
 import { Columns } from '../../components/Columns';
+import { ErrorText } from '../../components/ErrorText';
 import { Panel } from '../../components/Panel';
 import { ParentScreen } from '../../components/ParentScreen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBackButton } from '../../components/useBackButton';
 import { useLayout } from '../../components/useLayout';
 import { colors, spacing } from '../../theme';
@@ -22,6 +24,7 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
   const [digits, setDigits] = useState('');
   const isLocked = lockoutSec > 0;
   useBackButton(onCancel);
+  useAnnouncement(isLocked ? t('gate.lockedTitle') : null);
   // A text field of the covered screen may still hold the keyboard open over the keypad.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -35,7 +38,7 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
     <Panel contentStyle={[styles.panel, height >= 700 && styles.tallPanel]}>
       {isLocked ? (
         <>
-          <AppText variant="figure" color={colors.textDisplay} align="center" aria-live="polite">
+          <AppText variant="figure" color={colors.textDisplay} align="center">
             {t('gate.lockedTitle')}
           </AppText>
           <AppText color={colors.textSecondary} align="center">
@@ -44,13 +47,13 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
         </>
       ) : (
         <>
-          <AppText
-            aria-live="polite"
-            color={remainingTryCount ? colors.danger : colors.textSecondary}
-            align="center"
-          >
-            {remainingTryCount ? t('gate.wrong', { count: remainingTryCount }) : t('gate.prompt')}
-          </AppText>
+          {remainingTryCount ? (
+            <ErrorText message={t('gate.wrong', { count: remainingTryCount })} />
+          ) : (
+            <AppText color={colors.textSecondary} align="center">
+              {t('gate.prompt')}
+            </AppText>
+          )}
           <AppText
             testID="gate-sum"
             variant={isNarrow ? 'figure' : 'title'}

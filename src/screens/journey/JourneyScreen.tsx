@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useObservable, useRuntime, useServices, useTrip } from '../../appContext';
 import { useBackButton } from '../../components/useBackButton';
 import { useResetNavigation } from '../../components/useResetNavigation';
@@ -51,7 +51,6 @@ export function JourneyScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar hidden />}
       <View aria-hidden={isMenuOpen} style={StyleSheet.absoluteFill}>
         {trip && <JourneyScene key={trip.id} trip={trip} onOpenMenu={() => setIsMenuOpen(true)} />}
       </View>

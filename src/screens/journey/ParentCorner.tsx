@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useServices } from '../../appContext';
@@ -19,21 +19,34 @@ export function ParentCorner({ onOpen }: { onOpen: () => void }): ReactElement {
     durationMs: isHeld ? HOLD_DURATION_MS : 150,
   });
 
-  function handleLongPress(): void {
+  // Not `onLongPress`: that is cancelled once the finger drifts 10 points, as it does in a moving car.
+  const holdTimeoutId = useRef<ReturnType<typeof setTimeout> | null>(null);
+  useEffect(() => () => clearTimeout(holdTimeoutId.current ?? undefined), []);
+
+  function startHold(): void {
+    setIsHeld(true);
+    holdTimeoutId.current = setTimeout(() => {
+      holdTimeoutId.current = null;
+      haptics.playFeedback('tap');
+      onOpen();
+    }, HOLD_DURATION_MS);
+  }
+
+  function endHold(): void {
     setIsHeld(false);
-    haptics.playFeedback('tap');
-    onOpen();
+    if (holdTimeoutId.current === null) return;
+    clearTimeout(holdTimeoutId.current);
+    holdTimeoutId.current = null;
+    showNotice(t('journey.parentMenuHint'));
   }
 
   return (
     <Pressable
       role="button"
       aria-label={t('journey.parentMenu')}
-      delayLongPress={HOLD_DURATION_MS}
-      onPressIn={() => setIsHeld(true)}
-      onPressOut={() => setIsHeld(false)}
-      onPress={() => showNotice(t('journey.parentMenuHint'))}
-      onLongPress={handleLongPress}
+      onPressIn={startHold}
+      onPressOut={endHold}
+
       // TalkBack sends the `activate` action; VoiceOver sends an accessibility tap.
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onOpen}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useEasedValue } from '../../components/useEasedValue';
 import { colors, spacing, tints } from '../../theme';
 
@@ -33,6 +34,8 @@ export function SpeechBubble({
 }: SpeechBubbleProps): ReactElement {
   const { t } = useTranslation();
   const opacity = useEasedValue(1, { durationMs: 250, from: 0 });
+  const answer = songCount === null ? null : t('journey.songsLeft', { count: songCount });
+  useAnnouncement(answer);
   const noteCount = Math.min(songCount ?? 0, MAX_NOTE_COUNT);
   const rowCount = noteCount > MAX_NOTES_PER_ROW ? 2 : 1;
   const iconSize = (rowCount === 2 ? 26 : 30) * scale;
@@ -40,9 +43,8 @@ export function SpeechBubble({
 
   return (
     <Animated.View
-      accessible={songCount !== null}
-      aria-live="polite"
-      aria-label={songCount === null ? undefined : t('journey.songsLeft', { count: songCount })}
+      accessible={answer !== null}
+      aria-label={answer ?? undefined}
       testID="speech-bubble"
       style={[
         styles.bubble,

@@ -42,7 +42,7 @@ export function SearchField({
         onChangeText={onChangeText}
         placeholder={isLargeText ? t('search.fieldLabel') : t('search.placeholder')}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.link}
+
         maxLength={MAX_QUERY_LENGTH}
         autoFocus={autoFocus}
         autoCorrect={false}

@@ -42,7 +42,7 @@ export function MinuteStepper({ text, onChangeText }: MinuteStepperProps): React
           enterKeyHint="done"
           maxLength={4}
           selectTextOnFocus
-          selectionColor={colors.link}
+
           allowFontScaling={false}
           disableFullscreenUI
           style={[styles.input, { fontSize: isNarrow || isShort ? 52 : 68 }]}

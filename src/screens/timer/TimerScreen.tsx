@@ -7,6 +7,7 @@ import { ChildLockReminder } from '../../components/ChildLockReminder';
 import { ChoiceTiles } from '../../components/ChoiceTiles';
 import { Columns } from '../../components/Columns';
 import { DashedRule } from '../../components/DashedRule';
+import { ErrorText } from '../../components/ErrorText';
 import { Panel } from '../../components/Panel';
 import { ParentScreen } from '../../components/ParentScreen';
 import { Section } from '../../components/Section';
@@ -46,9 +47,7 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
               <MinuteStepper text={text} onChangeText={setText} />
               <DashedRule />
               {minutes === null ? (
-                <AppText role="alert" variant="strong" color={colors.danger} align="center">
-                  {t('timer.rangeError', LIMITS)}
-                </AppText>
+                <ErrorText message={t('timer.rangeError', LIMITS)} />
               ) : (
                 <TripSummary durationSec={minutes * 60} />
               )}
