@@ -70,6 +70,10 @@ async function captureVariants(
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
     await page.setViewportSize(PHONE_VIEWPORT);
     await installApp(capturePage, url, scenario.seed);
+    // At rest both settings look the same, and a still car is faster and gives stable pictures.
+    await page.evaluate((isReduceMotionEnabled) => {
+      window.simulator.device.accessibility.setValue({ textScale: 1, isReduceMotionEnabled });
+    }, !scenario.isTransient);
     await scenario.reachState(createAppDriver(page, language));
     await page.evaluate(() => window.simulator.stopClock());
     // A finger leaves no hover state behind.

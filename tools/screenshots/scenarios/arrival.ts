@@ -33,7 +33,6 @@ export const arrivalScenarios: Scenario[] = [
     async reachState(app) {
       await finishTrip(app, 0.5);
       await waitForAnimations(app);
-      await waitForAnimations(app);
     },
   },
   { name: 'arrival-commonCard', reachState: (app) => revealCard(app, 0.5) },
