@@ -48,7 +48,6 @@ export function ChoiceTile({
       radius={radius}
       edgeColor={isSelected ? colors.linkEdge : colors.surfaceEdge}
       faceStyle={[styles.face, { padding }, isSelected && styles.selectedFace]}
-      style={styles.tile}
     >
       <View style={[styles.picture, { borderRadius: radius - BORDER_WIDTH - padding }]}>
         <View style={StyleSheet.absoluteFill}>{children}</View>
@@ -73,7 +72,6 @@ export function ChoiceTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
   face: { borderWidth: BORDER_WIDTH, borderColor: colors.surface },
   selectedFace: { borderColor: colors.link },
   picture: { aspectRatio: 1, overflow: 'hidden', backgroundColor: colors.surfaceEdge },

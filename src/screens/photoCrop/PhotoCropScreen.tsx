@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
 import { ParentScreen } from '../../components/ParentScreen';
 import { useMediaContext } from '../../components/pickers/useMediaContext';
 import { RaisedSurface } from '../../components/RaisedSurface';
@@ -10,7 +10,7 @@ import { useLayout, type Layout } from '../../components/useLayout';
 import { getInitialCrop, roundCrop } from '../../media/squareCrop';
 import { addPhoto } from '../../media/storedMedia';
 import type { ScreenProps } from '../../routes';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { CropControls } from './CropControls';
 import { CropFrame } from './CropFrame';
 
@@ -56,11 +56,7 @@ export function PhotoCropScreen({ navigation, route }: ScreenProps<'PhotoCrop'>)
 
   const saveAction = (
     <>
-      {saveStatus === 'failed' && (
-        <AppText role="alert" aria-live="polite" color={colors.danger} align="center">
-          {t('crop.failed')}
-        </AppText>
-      )}
+      {saveStatus === 'failed' && <ErrorText message={t('crop.failed')} />}
       <Button
         label={isSaving ? t('crop.saving') : t('crop.save')}
         disabled={isSaving}

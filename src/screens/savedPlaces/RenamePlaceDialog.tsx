@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppText, useFontStyle } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { ErrorText } from '../../components/ErrorText';
 import { useStoreWriter } from '../../components/useStoreWriter';
 import type { Place } from '../../domain/place';
 import { renamePlace } from '../../storage/places';
@@ -61,11 +62,7 @@ export function RenamePlaceDialog({ place, onClose }: RenamePlaceDialogProps): R
         allowFontScaling={false}
         style={[styles.input, { fontFamily, fontSize }, error !== null && styles.invalidInput]}
       />
-      {error !== null && (
-        <AppText role="alert" aria-live="polite" color={colors.danger}>
-          {error}
-        </AppText>
-      )}
+      {error !== null && <ErrorText message={error} align="left" />}
       <View style={styles.actions}>
         <Button
           variant="secondary"

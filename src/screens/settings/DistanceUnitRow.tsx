@@ -28,6 +28,7 @@ export function DistanceUnitRow(): ReactElement {
             onPress={() => updatePreferences({ unit })}
             style={({ pressed }) => [
               styles.segment,
+              isLargeText && styles.stackedSegment,
               pressed && styles.pressedSegment,
               isSelected && styles.selectedSegment,
             ]}
@@ -58,7 +59,6 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.round, backgroundColor: colors.surfaceEdge },
   stackedTrack: { marginHorizontal: spacing.l, marginBottom: spacing.l },
   segment: {
-    flexGrow: 1,
     minWidth: 56,
     minHeight: sizes.parentTarget,
     alignItems: 'center',
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.surfaceEdge,
   },
+  stackedSegment: { flexGrow: 1 },
   pressedSegment: { backgroundColor: colors.surfaceMutedEdge },
   selectedSegment: { backgroundColor: colors.link },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ErrorText } from '../../components/ErrorText';
 import { IconButton } from '../../components/IconButton';
 import { RaisedSurface } from '../../components/RaisedSurface';
 import { MAX_RECORDING_SEC, type VoiceSlot } from '../../domain/voiceSet';
@@ -66,9 +67,7 @@ export function RecordingCard({
         <LevelMeter levels={levels} direction="row" />
       </View>
       {(state.status === 'failed' || state.status === 'tooShort') && (
-        <AppText role="alert" aria-live="polite" color={colors.danger} align="center">
-          {t(`recorder.${state.status}`)}
-        </AppText>
+        <ErrorText message={t(`recorder.${state.status}`)} />
       )}
       <View style={styles.suggestion}>
         <AppText variant="small" color={colors.textSecondary} align="center">
