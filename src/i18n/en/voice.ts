@@ -9,7 +9,7 @@ export const voice = {
     newPiece4: 'This is so much fun! I want to jump up and down!',
     newPiece5: 'I think you are doing a great job!',
     piecesLeft_one: 'We have just one piece left to find.',
-    piecesLeft_other: 'There are only {{count}} pieces left to find.',
+    piecesLeft_other: 'There are {{count}} pieces of the puzzle left.',
     songsLeft_one: 'We will be there in about one song.',
     songsLeft_other: 'We will be there in about {{count}} songs.',
     manySongsLeft: 'We still have time for lots of songs.',
