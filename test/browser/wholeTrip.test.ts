@@ -24,7 +24,7 @@ test('the preview plays a whole trip, whose card is in the album after a reload'
   await app.pressControl('Start');
   await frame.getByLabel(/^Puzzle: [1-9] of 10 pieces$/).waitFor();
   await app.pressControl('Turn over your card');
-  const cardTitle = await frame.locator('[role=img][aria-live]').innerText();
+  const cardTitle = await frame.getByTestId('reward-card').innerText();
   await app.pressControl('Done');
 
   await page.reload();

@@ -81,6 +81,7 @@ export function FlippingCard({
           accessible
           role="img"
           aria-label={title}
+          testID="reward-card"
 
           style={[styles.face, faceStyle]}
         >
