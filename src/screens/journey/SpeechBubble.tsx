@@ -73,8 +73,11 @@ export function SpeechBubble({
   );
 }
 
+// The border separates the bubble from white clouds and snow behind it.
 const styles = StyleSheet.create({
   bubble: {
+    borderWidth: 2.5,
+    borderColor: colors.slotNext,
     position: 'absolute',
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,7 +86,10 @@ const styles = StyleSheet.create({
   },
   tail: {
     position: 'absolute',
-    bottom: -5,
+    bottom: -8,
+    borderRightWidth: 2.5,
+    borderBottomWidth: 2.5,
+    borderColor: colors.slotNext,
     width: 14,
     height: 14,
     borderRadius: 3,

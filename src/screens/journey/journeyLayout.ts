@@ -37,6 +37,7 @@ function getPortraitLayout({ width, height, insets, isTablet }: Layout): Journey
   const boardTop = insets.top + headerHeight + spacing.xs;
   const roadTop = height - Math.max(insets.bottom + spacing.l, 32 * scale) - ROAD_HEIGHT * scale;
   const boardSize = Math.min(width - 2 * margin, roadTop - boardTop - (CAR_CLEARANCE + 8) * scale);
+  const spareHeight = Math.max(0, roadTop - boardTop - boardSize - LANDSCAPE_HEIGHT * scale);
   const contentWidth = isTablet ? boardSize : width - 2 * margin;
 
   return {
@@ -46,7 +47,12 @@ function getPortraitLayout({ width, height, insets, isTablet }: Layout): Journey
       width: contentWidth,
       height: headerHeight,
     },
-    board: { left: (width - boardSize) / 2, top: boardTop, width: boardSize, height: boardSize },
+    board: {
+      left: (width - boardSize) / 2,
+      top: boardTop + spareHeight / 3,
+      width: boardSize,
+      height: boardSize,
+    },
     track: { left: margin, top: roadTop, width: width - 2 * margin, height: ROAD_HEIGHT * scale },
     landscapeHeight: LANDSCAPE_HEIGHT * scale,
     scale,
