@@ -74,7 +74,7 @@ for (const [description, text, expectedName] of [
 ] as const) {
   test(`retrieves ${description}`, async () => {
     const query = parseQuery(text);
-    const candidates = await findCandidates(pool, query, [query.requiredIndexes], FOCUS);
+    const candidates = await findCandidates(pool, query, query.requiredIndexes, FOCUS);
     assert.ok(candidates.some(({ name }) => name === expectedName));
   });
 }

@@ -41,10 +41,18 @@ function isTypoLikely({ words }: Query, literalMatches: RankedCandidate[]): bool
 /** Searches for the text as typed, then with typos corrected, then with a word left out. */
 async function findMatches(pool: Pool, { text, focus }: SearchRequest): Promise<RankedCandidate[]> {
   async function findCompleteMatches(query: Query): Promise<RankedCandidate[]> {
-    const candidates = await findCandidates(pool, query, [query.requiredIndexes], focus);
+    const candidates = await findCandidates(pool, query, query.requiredIndexes, focus);
     return rankCandidates(query, candidates, focus).filter(
       ({ match }) => match.unmatchedWordCount === 0,
     );
+  }
+
+  async function findPartialMatches(query: Query): Promise<RankedCandidate[]> {
+    const candidates = [];
+    for (const wordIndexes of listRelaxedIndexSets(query)) {
+      candidates.push(...(await findCandidates(pool, query, wordIndexes, focus)));
+    }
+    return rankCandidates(query, candidates, focus);
   }
 
   const query = parseQuery(text);
@@ -60,12 +68,9 @@ async function findMatches(pool: Pool, { text, focus }: SearchRequest): Promise<
   const correctedQuery = { ...query, tokens: [...query.tokens, ...corrections] };
   const correctedMatches = corrections.length > 0 ? await findCompleteMatches(correctedQuery) : [];
   const matches = [...literalMatches, ...correctedMatches];
-  const relaxedIndexSets = listRelaxedIndexSets(query);
-  if (matches.length > 0 || relaxedIndexSets.length === 0) {
-    return matches.sort((first, second) => second.score - first.score);
-  }
-  const candidates = await findCandidates(pool, correctedQuery, relaxedIndexSets, focus);
-  return rankCandidates(correctedQuery, candidates, focus);
+  return matches.length > 0
+    ? matches.sort((first, second) => second.score - first.score)
+    : findPartialMatches(correctedQuery);
 }
 
 export function createPostgresSearch(pool: Pool): SearchEngine {

@@ -5,7 +5,7 @@ import { getCategoryTerm, getContextTerm, getNameTerm, STREET_TERM } from './ter
 // Builds tsquery expressions. A term cannot contain a quote or a backslash, because user text
 // reaches it only through splitWords.
 
-export function matchAny(expressions: string[]): string {
+function matchAny(expressions: string[]): string {
   return `(${expressions.join('|')})`;
 }
 
@@ -13,7 +13,7 @@ export function matchAnyTerm(terms: string[]): string {
   return matchAny(removeDuplicates(terms).map((term) => `'${term}'`));
 }
 
-export function matchAll(expressions: string[]): string {
+function matchAll(expressions: string[]): string {
   return `(${expressions.join('&')})`;
 }
 
@@ -37,25 +37,25 @@ function listWordTokens({ tokens }: Query, wordIndex: number): Token[] {
   return tokens.filter(({ start, end }) => wordIndex >= start && wordIndex < end);
 }
 
-/** Matches places that account for every word in `indexes`, one or more by name or category. */
-export function buildTextQuery(query: Query, indexes: number[]): string {
+/** Together these match places that account for every word, one or more by name or category. */
+export function buildTextQueries(query: Query, indexes: number[]): string[] {
   const tokensByWord = indexes.map((index) => listWordTokens(query, index));
   const identityExpression = matchAnyTerm(tokensByWord.flat().flatMap(getIdentityTerms));
   if (indexes.length === 1) {
-    return identityExpression;
+    return [identityExpression];
   }
   const wordExpressions = tokensByWord.map((tokens) =>
     matchAnyTerm([...tokens.flatMap(getIdentityTerms), ...tokens.flatMap(getLocationTerms)]),
   );
-  return matchAll([identityExpression, ...wordExpressions]);
+  return [identityExpression, ...wordExpressions];
 }
 
 /**
- * Matches places with two consecutive required words in their name. This tells "York Road" from
+ * Matches places with two consecutive words in their name. This tells "York Road" from
  * all the roads of York. Undefined for a query of one word.
  */
-export function buildNamePairQuery(query: Query): string | undefined {
-  const wordExpressions = query.requiredIndexes.map((index) =>
+export function buildNamePairQuery(query: Query, indexes: number[]): string | undefined {
+  const wordExpressions = indexes.map((index) =>
     matchAnyTerm(
       listWordTokens(query, index)
         .filter(({ type }) => type === 'text')
