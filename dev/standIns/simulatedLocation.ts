@@ -4,7 +4,7 @@ import type { SimulatedCar } from './simulatedCar';
 
 const FIX_INTERVAL_MS = 1000;
 
-export interface LocationConditions {
+interface LocationConditions {
   permission: LocationPermission;
   /** What the parent chooses in the system's permission dialog. */
   permissionAnswer: Exclude<LocationPermission, 'undetermined'>;

@@ -2,7 +2,7 @@ import { BackendError } from '../../src/domain/backendError';
 import type { ObservableValue } from '../../src/domain/observableValue';
 import type { PlaceService } from '../../src/services';
 
-export interface BackendConditions {
+interface BackendConditions {
   /** An HTTP status that every request gets, or `timeout` for no response at all. */
   failure: number | 'timeout' | null;
   /** Replaces the time of each route response, which then has no shape. */

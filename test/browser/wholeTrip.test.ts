@@ -5,7 +5,6 @@ import { launchChromium } from './launchChromium';
 import { openApp } from './openApp';
 import { startPreviewServer } from './previewServer';
 
-
 test('the preview plays a whole trip, whose card is in the album after a reload', async (context) => {
   const server = await startPreviewServer();
   context.after(() => server.close());

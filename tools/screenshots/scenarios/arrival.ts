@@ -20,14 +20,7 @@ async function revealCard(app: AppDriver, randomFraction: number): Promise<void>
 }
 
 export const arrivalScenarios: Scenario[] = [
-  {
-    name: 'arrival-confetti',
-    isTransient: true,
-    async reachState(app) {
-      await finishTrip(app, 0.5);
-      await app.page.waitForTimeout(700);
-    },
-  },
+  { name: 'arrival-confetti', isTransient: true, reachState: (app) => finishTrip(app, 0.5) },
   {
     name: 'arrival-faceDown',
     async reachState(app) {
