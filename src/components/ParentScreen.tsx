@@ -10,6 +10,8 @@ import { useLayout } from './useLayout';
 
 interface ParentScreenProps {
   title: string;
+  /** Shown in place of the title. */
+  titleControl?: ReactNode;
   /** Pictures that stand on the first child, which should then be a panel. */
   hero?: HeroPicture[];
   /** The main action. It stays in view, except where that would leave too little room to scroll. */
@@ -25,6 +27,7 @@ interface ParentScreenProps {
 /** The frame of every parent screen: title bar, scenery, scrolling content and main action. */
 export function ParentScreen({
   title,
+  titleControl,
   hero,
   footer,
   isFullWidth = false,
@@ -54,14 +57,18 @@ export function ParentScreen({
           label={onClose ? t('common.close') : t('common.back')}
           onPress={onClose ?? navigation.goBack}
         />
-        <AppText
-          variant={isNarrow ? 'section' : 'title'}
-          role="heading"
-          align="center"
-          style={[styles.title, !isLargeText && styles.centeredTitle]}
-        >
-          {title}
-        </AppText>
+        {titleControl ? (
+          <View style={styles.title}>{titleControl}</View>
+        ) : (
+          <AppText
+            variant={isNarrow ? 'section' : 'title'}
+            role="heading"
+            align="center"
+            style={[styles.title, !isLargeText && styles.centeredTitle]}
+          >
+            {title}
+          </AppText>
+        )}
       </View>
       <ScrollView
         scrollEnabled={isScrollEnabled}

@@ -15,15 +15,15 @@ test.each([
 });
 
 test.each([
-  [2440, 'km', '2.4 km'],
-  [38_400, 'km', '38 km'],
-  [16_094, 'mi', '10 mi'],
+  [2440, 'km', '2.4\u00A0km'],
+  [38_400, 'km', '38\u00A0km'],
+  [16_094, 'mi', '10\u00A0mi'],
 ])('formatDistance writes %i m in %s as "%s"', (distanceM, unit, expectedText) => {
   expect(formatDistance(english, distanceM, unit)).toBe(expectedText);
 });
 
 test('formatDistance uses the decimal separator of the language', () => {
-  expect(formatDistance(german, 2440, 'km')).toBe('2,4 km');
+  expect(formatDistance(german, 2440, 'km')).toBe('2,4\u00A0km');
 });
 
 test.each([

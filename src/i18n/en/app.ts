@@ -17,8 +17,8 @@ export const app = {
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
     seconds: '{{seconds}} s',
-    km: '{{distance}} km',
-    mi: '{{distance}} mi',
+    km: '{{distance}}\u00A0km',
+    mi: '{{distance}}\u00A0mi',
     /** date-fns patterns. */
     shortDatePattern: 'd MMM',
     longDatePattern: 'd MMMM yyyy',

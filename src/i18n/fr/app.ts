@@ -21,8 +21,8 @@ export const app: Translation<typeof englishApp> = {
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
     seconds: '{{seconds}} s',
-    km: '{{distance}} km',
-    mi: '{{distance}} mi',
+    km: '{{distance}}\u00A0km',
+    mi: '{{distance}}\u00A0mi',
     // Beside a month name, date-fns formats `do` as "1er", then "2", "3" and so on.
     shortDatePattern: 'do MMM',
     longDatePattern: 'do MMMM yyyy',

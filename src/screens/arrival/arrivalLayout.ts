@@ -39,6 +39,7 @@ export function getArrivalLayout({ width, height, insets, isTablet }: Layout): A
     picture: { left: (width - size) / 2, top, size },
     stage: { left: 0, width, bottom },
     scale,
-    revealedCardHeight: 310 * scale,
+    // On a small phone the card may overlap the picture's lowest part.
+    revealedCardHeight: Math.min(320 * scale, cardBottom - top - size * 0.84),
   };
 }

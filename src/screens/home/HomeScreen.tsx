@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../appContext';
+import { useTrip } from '../../appContext';
 import { PageCurve } from '../../components/PageCurve';
 import { useLayout } from '../../components/useLayout';
 import { useResetNavigation } from '../../components/useResetNavigation';
@@ -11,18 +11,14 @@ import { HomeButtons } from './HomeButtons';
 import { HERO_ASPECT_RATIO, HomeHero } from './HomeHero';
 
 export function HomeScreen(): ReactElement {
-  const { tripController } = useRuntime();
+  const hasArrived = useTrip()?.state === 'arrived';
   const { width, height } = useLayout();
   const resetNavigation = useResetNavigation();
 
   useFocusEffect(
-    useCallback(
-      () =>
-        tripController.subscribe(() => {
-          if (tripController.getSnapshot()?.state === 'arrived') resetNavigation('Arrival');
-        }),
-      [tripController, resetNavigation],
-    ),
+    useCallback(() => {
+      if (hasArrived) resetNavigation('Arrival');
+    }, [hasArrived, resetNavigation]),
   );
 
   return width > height ? <LandscapeHome /> : <PortraitHome />;

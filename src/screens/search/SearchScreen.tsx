@@ -7,6 +7,7 @@ import { useStoredData } from '../../appContext';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ParentScreen } from '../../components/ParentScreen';
+import { useLayout } from '../../components/useLayout';
 import { useStoreWriter } from '../../components/useStoreWriter';
 import type { LabelledPoint } from '../../domain/place';
 import type { ScreenProps } from '../../routes';
@@ -28,6 +29,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   const { purpose } = route.params;
   const { places } = useStoredData();
   const { writeData } = useStoreWriter();
+  const { isShort } = useLayout();
   const [text, setText] = useState('');
   const query = text.trim().replace(/\s+/g, ' ');
   const { position, focus } = useSearchFocus();
@@ -52,9 +54,21 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
     navigation.navigate('Timer', { placeId: null });
   }
 
+  const searchField = (
+    <SearchField
+      text={text}
+      isSearching={search.status === 'loading' || (search.status === 'found' && search.isUpdating)}
+      // The keyboard would cover the saved places, which are the quicker choice.
+      autoFocus={places.length === 0}
+      onChangeText={setText}
+    />
+  );
+
   return (
     <ParentScreen
       title={t('search.title')}
+      // In landscape the keyboard leaves room for one row of results only if the field moves up.
+      titleControl={isShort && searchField}
       hero={HERO}
       isFullWidth
       footer={
@@ -75,15 +89,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
         </>
       }
     >
-      <SearchField
-        text={text}
-        isSearching={
-          search.status === 'loading' || (search.status === 'found' && search.isUpdating)
-        }
-        // The keyboard would cover the saved places, which are the quicker choice.
-        autoFocus={places.length === 0}
-        onChangeText={setText}
-      />
+      {!isShort && searchField}
       <SearchContent
         search={search}
         position={position}
