@@ -14,7 +14,7 @@ export const PARAMETER_NAMES = [
 ] as const;
 
 const NEARBY_SCAN_LIMIT = 200;
-const NEARBY_RESULT_LIMIT = 40;
+const NEARBY_RESULT_LIMIT = 30;
 
 function getPlaceholder(name: (typeof PARAMETER_NAMES)[number]): string {
   return `$${PARAMETER_NAMES.indexOf(name) + 1}`;
@@ -22,7 +22,8 @@ function getPlaceholder(name: (typeof PARAMETER_NAMES)[number]): string {
 
 const [LAT, LON] = [getPlaceholder('lat'), getPlaceholder('lon')];
 const ALL_AREAS = `(${getPlaceholder('areas')}::tsquery[])`;
-// A selective scan needs only one of the areas, which are sized by CELL_SIZES_DEGREES.
+// Each area costs one index scan, so a selective scan uses only some of CELL_SIZES_DEGREES.
+const MEDIUM_AREAS = `${ALL_AREAS}[2:3]`;
 const CITY_AREA = `${ALL_AREAS}[3:3]`;
 const REGION_AREA = `${ALL_AREAS}[4:4]`;
 const DISTANCE_COST = `coalesce(${DISTANCE_WEIGHT} * ln(1 + ${KM_PER_DEGREE / DISTANCE_SCALE_KM} *
@@ -76,7 +77,7 @@ export function buildCandidateSql(textConditionCount: number): string {
     selectBestIds(scanOutwards([getPlaceholder('category')], 600), DISTANCE_COST, 30),
   ];
   return `
-    WITH nearby AS ${scanOutwards(text, NEARBY_SCAN_LIMIT)}
+    WITH nearby AS ${scanOutwards(text, NEARBY_SCAN_LIMIT, text.length > 1 ? MEDIUM_AREAS : ALL_AREAS)}
     SELECT id, kind, importance, name, street, district, town, lat, lon, keywords, (
       SELECT json_agg(addresses) FROM addresses
       WHERE kind = 'street' AND "streetId" = id AND key = ANY (${getPlaceholder('houseNumbers')})

@@ -46,6 +46,9 @@ function listEdits(word: string): string[] {
 
 /** The words that the map does not contain or, if it contains them all, every word. */
 async function findSuspectWords(pool: Pool, words: string[]): Promise<string[]> {
+  if (words.length <= 1) {
+    return words;
+  }
   const { rows } = await pool.query<{ prefix: string }>({
     name: 'find-known-prefixes',
     text: 'SELECT prefix FROM word_prefixes WHERE prefix = ANY ($1)',
@@ -77,6 +80,7 @@ async function findKnownEdits(
 export async function findCorrections(
   pool: Pool,
   { words, requiredIndexes }: Query,
+  correctsUnfinishedWord: boolean,
 ): Promise<Token[]> {
   const correctableWords = [...words.entries()]
     .filter(([index, word]) => requiredIndexes.includes(index) && !/\d/.test(word))
@@ -90,7 +94,10 @@ export async function findCorrections(
   for (const [index, word] of correctableWords.filter(([, word]) => suspectWords.includes(word))) {
     const correction = { start: index, end: index + 1, isCorrection: true };
     const edits = listEdits(word);
-    const allowsPrefix = index === words.length - 1 && word.length >= MIN_UNFINISHED_WORD_LENGTH;
+    const allowsPrefix =
+      correctsUnfinishedWord &&
+      index === words.length - 1 &&
+      word.length >= MIN_UNFINISHED_WORD_LENGTH;
     for (const text of await findKnownEdits(pool, edits, allowsPrefix)) {
       tokens.push({ ...correction, type: 'text', text });
     }

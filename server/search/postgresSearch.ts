@@ -64,7 +64,7 @@ async function findMatches(pool: Pool, { text, focus }: SearchRequest): Promise<
     return literalMatches;
   }
 
-  const corrections = await findCorrections(pool, query);
+  const corrections = await findCorrections(pool, query, literalMatches.length === 0);
   const correctedQuery = { ...query, tokens: [...query.tokens, ...corrections] };
   const correctedMatches = corrections.length > 0 ? await findCompleteMatches(correctedQuery) : [];
   const matches = [...literalMatches, ...correctedMatches];
