@@ -1,5 +1,5 @@
 import { START_POSITION } from '../standIns/fakePlaceService';
-import type { Simulator } from './simulator';
+import type { Simulator } from './simulatorTypes';
 
 const SETTINGS_KEY = 'panel';
 

@@ -6,7 +6,7 @@ import { systemRandom } from '../../src/adapters/random';
 import type { Services } from '../../src/services';
 import { createSimulatedClock, setQueryClock } from '../replay/simulatedClock';
 import { createFakePlaceService } from '../standIns/fakePlaceService';
-import { createSimulatedDevice, type SimulatedDevice } from '../standIns/simulatedDevice';
+import { createSimulatedDevice } from '../standIns/simulatedDevice';
 import { createSqlJsDatabase } from '../standIns/sqlJsDatabase';
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { createBrowserMediaFiles } from './browserMediaFiles';
@@ -14,27 +14,11 @@ import { createBrowserPhotoLibrary } from './browserPhotoLibrary';
 import { createBrowserSpeechEngine } from './browserSpeechEngine';
 import { createBrowserVoiceRecorder } from './browserVoiceRecorder';
 import { SAVED_DEVICE_KEY, type SavedDevice } from './savedDevice';
+import type { Simulator } from './simulatorTypes';
 
 const TICK_INTERVAL_MS = 20;
 /** Bounds the speed-up's step after a late tick, so that it stays below the request timeout. */
 const MAX_SCALED_TICK_MS = 50;
-
-export interface Simulator {
-  services: Services;
-  device: SimulatedDevice;
-  /** Moves simulated time forward, and runs the timeouts that become due. */
-  advanceTime: (durationMs: number) => void;
-  /** From then on, only `advanceTime` moves simulated time. */
-  stopClock: () => void;
-  /** Mutable. Applies only while Journey shows, so that a parent can take their time before it. */
-  driving: { speedFactor: number; pace: number };
-}
-
-declare global {
-  interface Window {
-    simulator: Simulator;
-  }
-}
 
 /** `parameters` may set `language` (a BCP 47 tag) and `platform` (`ios` or `android`). */
 export async function createSimulator(parameters: URLSearchParams): Promise<Simulator> {

@@ -1,6 +1,8 @@
 import type { Browser, Page } from 'playwright-core';
 import initSqlJs from 'sql.js';
 import { SAVED_DEVICE_KEY, type SavedDevice } from '../../dev/preview/savedDevice';
+// Declares `window.simulator`.
+import type {} from '../../dev/preview/simulatorTypes';
 import { START_POSITION } from '../../dev/standIns/fakePlaceService';
 import { createSqlJsDatabase } from '../../dev/standIns/sqlJsDatabase';
 import { consoleLogger } from '../../src/adapters/logger';
