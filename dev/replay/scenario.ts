@@ -57,10 +57,10 @@ const eventSchema = z.discriminatedUnion('type', [
   parentActionSchema,
 ]);
 
-export const scenarioSchema = z.object({
+export const scenarioSchema = z.strictObject({
   trip: z.discriminatedUnion('mode', [
-    z.object({ mode: z.literal('location'), destination: coordinatesSchema }),
-    z.object({
+    z.strictObject({ mode: z.literal('location'), destination: coordinatesSchema }),
+    z.strictObject({
       mode: z.literal('timer'),
       durationMin: z.number().min(MIN_TIMER_MIN).max(MAX_TIMER_MIN),
     }),

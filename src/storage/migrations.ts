@@ -35,6 +35,7 @@ const MIGRATIONS: string[][] = [
       isRough INTEGER NOT NULL,
       backOffUntil TEXT,
       hasReportedRefusal INTEGER NOT NULL,
+      hasHadAccurateFix INTEGER NOT NULL,
       routeOffsetM REAL NOT NULL,
       stepsRevealed INTEGER NOT NULL,
       nextPieceFraction REAL NOT NULL,

@@ -1,9 +1,11 @@
 import type { LocationFix } from '../domain/locationFix';
 import type { Unsubscribe } from '../domain/observableValue';
-import { isValidFix } from '../domain/trip/fixes';
+import { isAccurateFix, isValidFix } from '../domain/trip/fixes';
 import type { Services } from '../services';
 
 const FIRST_FIX_TIMEOUT_MS = 10_000;
+/** A receiver that has just started often reports a cell tower's position before its own. */
+const ACCURATE_FIX_TIMEOUT_MS = 3000;
 
 type PositionServices = Pick<Services, 'location' | 'clock'>;
 
@@ -17,23 +19,38 @@ export function getCurrentPosition(services: PositionServices): Promise<Location
   });
 }
 
-/** Calls `onFix` once, with the first valid fix. It goes on waiting after `onTimeout`. */
+/**
+ * Calls `onFix` once: with the first accurate fix, or with an approximate one if no accurate one
+ * follows soon. It goes on waiting after `onTimeout`.
+ */
 export function waitForFix(
   { location, clock }: PositionServices,
   onFix: (fix: LocationFix) => void,
   onTimeout: () => void,
 ): Unsubscribe {
   let isWaiting = true;
-  const cancelTimeout = clock.scheduleTimeout(onTimeout, FIRST_FIX_TIMEOUT_MS);
+  let hasApproximateFix = false;
+  let cancelTimeout = clock.scheduleTimeout(onTimeout, FIRST_FIX_TIMEOUT_MS);
   const stopWatching = location.watchPosition((fix) => {
-    if (!isValidFix(fix)) return;
     // Deferred, because a cached fix can be reported before `watchPosition` returns.
-    void Promise.resolve().then(() => {
-      if (!isWaiting) return;
-      stopWaiting();
-      onFix(fix);
-    });
+    void Promise.resolve(fix).then(handleFix);
   });
+
+  function handleFix(fix: LocationFix): void {
+    if (!isWaiting || !isValidFix(fix)) return;
+    if (isAccurateFix(fix)) {
+      acceptFix(fix);
+    } else if (!hasApproximateFix) {
+      hasApproximateFix = true;
+      cancelTimeout();
+      cancelTimeout = clock.scheduleTimeout(() => acceptFix(fix), ACCURATE_FIX_TIMEOUT_MS);
+    }
+  }
+
+  function acceptFix(fix: LocationFix): void {
+    stopWaiting();
+    onFix(fix);
+  }
 
   function stopWaiting(): void {
     if (!isWaiting) return;

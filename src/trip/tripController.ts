@@ -110,6 +110,7 @@ export function createTripController(
       atMs: tripClock.getTimeMs(),
       isOnline: connectivity.getSnapshot(),
       isForeground,
+      replacedTrip: trip && isOpen(trip) ? trip : null,
     });
     applyAction({ type: 'ended' });
     applyTransition(transition);
@@ -169,6 +170,8 @@ export function createTripController(
       replaceTrip({ mode: 'timer', durationMin, placeId: place?.id ?? null }),
     changeDestination: (place, estimate) =>
       dispatch({ type: 'destinationChanged', itinerary: planner.takeItinerary(place, estimate) }),
+    changeToTimer: (durationMin, place) =>
+      dispatch({ type: 'timerSet', durationMin, placeId: place?.id ?? null }),
     extendTimer: (extraMin) => dispatch({ type: 'timerExtended', extraMin }),
     pauseTrip: () => dispatch({ type: 'paused' }),
     resumeTrip: () => dispatch({ type: 'resumed' }),

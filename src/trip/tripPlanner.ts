@@ -9,9 +9,9 @@ import { waitForFix } from './currentPosition';
 import type { TripClock } from './tripClock';
 import type { FirstEstimate, TripController } from './tripTypes';
 
-type PlanDetails = Pick<Itinerary, 'route' | 'request' | 'refusal'>;
+type PlanDetails = Pick<Itinerary, 'fix' | 'route' | 'request' | 'refusal'>;
 
-const NO_DETAILS: PlanDetails = { route: null, request: null, refusal: null };
+const NO_DETAILS: PlanDetails = { fix: null, route: null, request: null, refusal: null };
 
 interface PlannerHost {
   tripClock: TripClock;
@@ -41,21 +41,22 @@ export function createTripPlanner(
   ): Promise<{ estimate: FirstEstimate; details: PlanDetails } | null> {
     const destination = { lat: place.lat, lon: place.lon };
     const roughEstimate = { ...estimateStraightLine(origin, destination), isRough: true };
-    if (!canRequestRoute()) return { estimate: roughEstimate, details: NO_DETAILS };
+    const fix = { ...origin, receivedAtMs: tripClock.getTimeMs() };
+    if (!canRequestRoute()) return { estimate: roughEstimate, details: { ...NO_DETAILS, fix } };
 
-    const request = { sentAtMs: tripClock.getTimeMs(), origin, destination, includeShape: true };
+    const request = { sentAtMs: fix.receivedAtMs, origin, destination, includeShape: true };
     try {
       const query = { getOrigin: () => origin, destination, includeShape: true, signal };
       const { route, ...estimate } = await fetchRoute(services, queryClient, query);
       return {
         estimate: { ...estimate, isRough: false },
-        details: { route, request, refusal: null },
+        details: { fix, route, request, refusal: null },
       };
     } catch (error) {
       if (isNoRouteError(error)) return null;
       return {
         estimate: roughEstimate,
-        details: { route: null, request, refusal: getRefusal(error) },
+        details: { fix, route: null, request, refusal: getRefusal(error) },
       };
     }
   }

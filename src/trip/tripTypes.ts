@@ -57,6 +57,8 @@ export interface TripController extends ObservableValue<TripView | null> {
   startTimerTrip: (durationMin: number, place: Place | null) => void;
   /** Keeps the revealed pieces. A timer trip becomes a location trip. */
   changeDestination: (place: Place, estimate: FirstEstimate) => void;
+  /** Keeps the revealed pieces. A location trip becomes a timer trip. */
+  changeToTimer: (durationMin: number, place: Place | null) => void;
   extendTimer: (extraMin: number) => void;
   pauseTrip: () => void;
   resumeTrip: () => void;

@@ -162,7 +162,7 @@ describe('the position on the stored route', () => {
       await drive(trip, [5000, 0], [5000, 2000]);
       await drive(trip, [5000, 2000], [5000, 1000]);
       await trip.applyEvents(RESTART);
-      await trip.advanceTime(1);
+      await trip.advanceTime(2);
       expect(trip.getEtaSec()).toBe(600);
     });
   });
@@ -171,16 +171,24 @@ describe('the position on the stored route', () => {
 describe('the time from the stored route', () => {
   test('grows for a car that has been slower than the route', async () => {
     const trip = await startFallbackTrip(ESTUARY_ROAD);
-    await drive(trip, [5000, 0], [5000, 6000]);
-    // 300 s of route took 600 s, so with the 300 s prior the remaining 2,700 s count 1.5 times.
-    expect(trip.getEtaSec()).toBeCloseTo(2700 * 1.5, -2);
+    await drive(trip, [5000, 0], [5000, 12_000]);
+    // 600 s of route took 1,200 s, and the 100 s prior is added to both.
+    expect(trip.getEtaSec()).toBeCloseTo((2400 * 1300) / 700, -2);
   });
 
   test('counts only a minute of a long stop as slowness', async () => {
     const trip = await startFallbackTrip(ESTUARY_ROAD);
     await trip.advanceTime(1800);
-    await jumpTo(trip, [5000, 6000]);
-    expect(trip.getEtaSec()).toBeCloseTo(2700 * 1.1, -1);
+    await jumpTo(trip, [5000, 12_000]);
+    expect(trip.getEtaSec()).toBeCloseTo((2400 * 760) / 700, -1);
+  });
+
+  test('applies a briefly sampled pace only to the nearest part of the route', async () => {
+    const trip = await startFallbackTrip(ESTUARY_ROAD);
+    await trip.advanceTime(300);
+    await jumpTo(trip, [5000, 2000]);
+    // 100 s of route counted as 160 s, which adds 30% to the next 600 s.
+    expect(trip.getEtaSec()).toBe(2900 + 180);
   });
 });
 

@@ -78,7 +78,8 @@ describe('a refresh', () => {
 
   test('is requested from approximate fixes when there are no others', async () => {
     const trip = await startLocationTrip(1200, moveTo(20_000, { accuracyM: 3000 }));
-    await trip.advanceTime(60);
+    // The plan waits 3 s for an accurate fix.
+    await trip.advanceTime(3 + 60);
     expect(trip.requests).toHaveLength(2);
   });
 

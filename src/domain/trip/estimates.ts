@@ -8,6 +8,7 @@ import { trackTraffic } from './traffic';
 import { getElapsedMs, type Trip } from './trip';
 
 const MAX_ESTIMATE_AGE_MS = 600_000;
+const PARKED_RADIUS_M = 500;
 const STRAIGHT_LINE_SPEED_MPS = 50 / 3.6;
 
 export function estimateStraightLine(
@@ -40,9 +41,19 @@ export function applyFallbackEstimate(trip: Trip): Trip {
   return {
     ...trip,
     currentEtaMs: estimateStraightLine(fix, trip.destination).etaSec * 1000,
-    priorCountdownMs: trip.priorCountdownMs ?? trip.currentEtaMs,
+    priorCountdownMs: getPriorCountdownMs(trip, fix),
+    beforeAbsence: null,
     fallbackFix: fix,
   };
+}
+
+/** An absence during which the car stayed where it was, such as lunch, is not counted down. */
+function getPriorCountdownMs(trip: Trip, position: Coordinates): number {
+  const { beforeAbsence } = trip;
+  if (beforeAbsence && getDistance(beforeAbsence.position, position) <= PARKED_RADIUS_M) {
+    return beforeAbsence.pieceEtaMs;
+  }
+  return trip.priorCountdownMs ?? trip.currentEtaMs;
 }
 
 function needsFallback(trip: Trip): boolean {
@@ -60,6 +71,7 @@ function applyRoadEstimate(trip: Trip, etaSec: number): Trip {
     ...trip,
     currentEtaMs: etaSec * 1000,
     priorCountdownMs: null,
+    beforeAbsence: null,
     heldUntilMs: null,
   });
 }

@@ -2,7 +2,7 @@ import type { Coordinates } from '@child-travel-time/contract/coordinates';
 import type { LocationFix } from '../locationFix';
 import type { CardDraw } from './rewards';
 import type { Route } from './route';
-import type { RouteRequest } from './trip';
+import type { ReceivedFix, RouteRequest } from './trip';
 
 /** A 401 or 429 response. */
 export interface Refusal {
@@ -15,14 +15,20 @@ export interface Itinerary {
   destination: Coordinates;
   etaSec: number;
   isRough: boolean;
+  /** The fix from which the estimate was made. */
+  fix: ReceivedFix | null;
   route: Route | null;
   request: RouteRequest | null;
   refusal: Refusal | null;
 }
 
+export interface TimerSetting {
+  durationMin: number;
+  placeId: string | null;
+}
+
 export type TripGoal =
-  | { mode: 'location'; itinerary: Itinerary }
-  | { mode: 'timer'; durationMin: number; placeId: string | null };
+  { mode: 'location'; itinerary: Itinerary } | ({ mode: 'timer' } & TimerSetting);
 
 export type TripAction =
   | { type: 'ticked' }
@@ -36,6 +42,7 @@ export type TripAction =
   | { type: 'paused' }
   | { type: 'resumed' }
   | { type: 'destinationChanged'; itinerary: Itinerary }
+  | ({ type: 'timerSet' } & TimerSetting)
   | { type: 'timerExtended'; extraMin: number }
   | { type: 'nightModeChanged'; isNightMode: boolean }
   | { type: 'arrivalConfirmed' }

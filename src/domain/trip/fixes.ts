@@ -5,8 +5,6 @@ import { getElapsedMs, type ReceivedFix, type Trip } from './trip';
 const MAX_FIX_AGE_MS = 30_000;
 const MAX_ACCURACY_M = 150;
 const MAX_PLAUSIBLE_SPEED_MPS = 250 / 3.6;
-/** After this long without an accurate fix, an approximate one is the best that there is. */
-const LOCATION_LOST_MS = 120_000;
 
 /** A negative accuracy is how iOS marks invalid coordinates. */
 export function isValidFix(fix: LocationFix): boolean {
@@ -26,23 +24,24 @@ export function hasFreshAccurateFix(trip: Trip): boolean {
   return getElapsedMs(trip, trip.lastAccurateFixAtMs) <= MAX_FIX_AGE_MS;
 }
 
-/** False for an invalid fix, a duplicate, and an approximate fix among accurate ones. */
+/** False for an invalid fix, a duplicate, and an approximate fix on a trip that has had accurate ones. */
 export function isUsableFix(trip: Trip, fix: LocationFix): boolean {
   if (!isValidFix(fix) || fix.timestampMs === trip.lastFixTimestampMs) return false;
-  return isAccurateFix(fix) || getElapsedMs(trip, trip.lastAccurateFixAtMs) > LOCATION_LOST_MS;
+  return isAccurateFix(fix) || !trip.hasHadAccurateFix;
 }
 
 /** Makes `fix` the trip's position, unless it is a jump that the next fix has yet to confirm. */
 export function recordFix(trip: Trip, fix: ReceivedFix): Trip {
-  const isTrusted =
-    trip.fix === null ||
-    isReachable(trip.fix, fix) ||
-    (trip.unconfirmedFix !== null && isReachable(trip.unconfirmedFix, fix));
+  // After a restart there is no earlier fix, so the first one needs a second one too.
+  const isTrusted = [trip.fix, trip.unconfirmedFix].some(
+    (earlier) => earlier !== null && isReachable(earlier, fix),
+  );
   return {
     ...trip,
     fix: isTrusted ? fix : trip.fix,
     unconfirmedFix: isTrusted ? null : fix,
     lastFixTimestampMs: fix.timestampMs,
+    hasHadAccurateFix: trip.hasHadAccurateFix || isAccurateFix(fix),
     lastAccurateFixAtMs: isAccurateFix(fix) ? fix.receivedAtMs : trip.lastAccurateFixAtMs,
   };
 }

@@ -1,4 +1,4 @@
-import { advanceTime } from './countdown';
+import { advanceTime, getPieceEtaSec } from './countdown';
 import { dropRequest } from './routeRequests';
 import type { Trip } from './trip';
 
@@ -28,7 +28,10 @@ export function enterForeground(trip: Trip, nowMs: number): Trip {
   }
   // The car counts as off the route since it was last seen, until a fix shows otherwise.
   const offRouteSinceMs = trip.offRouteSinceMs ?? trip.updatedAtMs;
-  return holdProgress({ ...returnedTrip, fix: null, offRouteSinceMs });
+  const beforeAbsence =
+    trip.beforeAbsence ??
+    (trip.fix && { position: trip.fix, pieceEtaMs: getPieceEtaSec(trip) * 1000 });
+  return holdProgress({ ...returnedTrip, beforeAbsence, offRouteSinceMs });
 }
 
 export function expireHold(trip: Trip): Trip {

@@ -1,5 +1,5 @@
 import { getCurrentEtaSec } from './countdown';
-import type { Itinerary, TripGoal } from './events';
+import type { Itinerary, TimerSetting, TripGoal } from './events';
 import { MAX_TIMER_MIN, MIN_TIMER_MIN, PIECE_COUNT } from './limits';
 import { rebaseProgress } from './progress';
 import { adoptRoute } from './routeFollowing';
@@ -12,9 +12,12 @@ export interface TripStart {
   atMs: number;
   isOnline: boolean;
   isForeground: boolean;
+  /** The open trip that this one replaces. Its night mode and its back-off carry over. */
+  replacedTrip: Trip | null;
 }
 
-export function createTrip({ id, goal, atMs, isOnline, isForeground }: TripStart): Trip {
+export function createTrip(start: TripStart): Trip {
+  const { id, goal, atMs, isOnline, isForeground, replacedTrip } = start;
   const trip: Trip = {
     ...INITIAL_TRACKING,
     id,
@@ -30,8 +33,9 @@ export function createTrip({ id, goal, atMs, isOnline, isForeground }: TripStart
     priorCountdownMs: null,
     lastEtaAtMs: atMs,
     isRough: false,
-    backOffUntilMs: null,
+    backOffUntilMs: replacedTrip?.backOffUntilMs ?? null,
     hasReportedRefusal: false,
+    hasHadAccurateFix: false,
     route: null,
     routeOffsetM: 0,
     stepsRevealed: 0,
@@ -40,7 +44,7 @@ export function createTrip({ id, goal, atMs, isOnline, isForeground }: TripStart
     displayedMinutes: 1,
     heldUntilMs: null,
     isOfflineIconVisible: false,
-    isNightMode: false,
+    isNightMode: replacedTrip?.isNightMode ?? false,
     progressVoiceAtMs: null,
     hasQueuedAlmostThere: false,
     rewardCardId: null,
@@ -49,14 +53,9 @@ export function createTrip({ id, goal, atMs, isOnline, isForeground }: TripStart
     isForeground,
     isPlanning: false,
   };
-  if (goal.mode === 'location') return changeDestination(trip, goal.itinerary);
-
-  if (!(goal.durationMin >= MIN_TIMER_MIN && goal.durationMin <= MAX_TIMER_MIN)) {
-    throw new RangeError(
-      `durationMin must be from ${MIN_TIMER_MIN} to ${MAX_TIMER_MIN}, got ${goal.durationMin}`,
-    );
-  }
-  return rebaseProgress({ ...trip, placeId: goal.placeId }, Math.round(goal.durationMin * 60));
+  return goal.mode === 'location'
+    ? changeDestination(trip, goal.itinerary)
+    : changeToTimer(trip, goal);
 }
 
 /** A restored trip is in the background, until a `foregrounded` event makes it catch up. */
@@ -82,11 +81,24 @@ export function changeDestination(trip: Trip, itinerary: Itinerary): Trip {
     isRough: itinerary.isRough,
     backOffUntilMs: itinerary.isRough ? trip.backOffUntilMs : null,
     isOfflineIconVisible: false,
+    fix: itinerary.fix,
     lastRequest: itinerary.request,
   };
   return changeConnectivity(
     itinerary.isRough ? failRequest(redirectedTrip, itinerary.refusal) : redirectedTrip,
     trip.isOnline,
+  );
+}
+
+export function changeToTimer(trip: Trip, { durationMin, placeId }: TimerSetting): Trip {
+  if (!(durationMin >= MIN_TIMER_MIN && durationMin <= MAX_TIMER_MIN)) {
+    throw new RangeError(
+      `durationMin must be from ${MIN_TIMER_MIN} to ${MAX_TIMER_MIN}, got ${durationMin}`,
+    );
+  }
+  return rebaseProgress(
+    { ...removeDestination(trip), mode: 'timer', placeId },
+    Math.round(durationMin * 60),
   );
 }
 
@@ -98,7 +110,7 @@ export function extendTimer(trip: Trip, extraMin: number): Trip {
 
 export function arriveTrip(trip: Trip): Trip {
   return {
-    ...closeTrip(trip),
+    ...removeDestination(trip),
     state: 'arrived',
     arrivedAtMs: trip.updatedAtMs,
     currentEtaMs: 0,
@@ -110,11 +122,11 @@ export function arriveTrip(trip: Trip): Trip {
 }
 
 export function endTrip(trip: Trip): Trip {
-  return { ...closeTrip(trip), state: 'ended' };
+  return { ...removeDestination(trip), state: 'ended' };
 }
 
-/** A finished trip keeps no coordinates. */
-function closeTrip(trip: Trip): Trip {
+/** A timer trip and a finished trip keep no coordinates. */
+function removeDestination(trip: Trip): Trip {
   return {
     ...adoptRoute(trip, null),
     ...INITIAL_TRACKING,

@@ -10,7 +10,9 @@ const MIN_SAMPLE_RATIO = 0.4;
 /** A sample counts no more delay than this, since a picnic says nothing of the road ahead. */
 const MAX_SAMPLE_DELAY_SEC = 60;
 /** Driving at exactly the route's time is assumed for this long, so a few samples change little. */
-const PRIOR_SEC = 300;
+const PRIOR_SEC = 100;
+/** The pace applies this many times as far ahead as it was sampled: a town is not a motorway. */
+const MAX_EXTRAPOLATION_FACTOR = 6;
 
 /** Call after each fix has been matched to the route. */
 export function trackPace(trip: Trip): Trip {
@@ -35,5 +37,6 @@ export function trackPace(trip: Trip): Trip {
 /** How long this car is likely to take over a road that the route times at `routeSec`. */
 export function scaleByPace({ paceTotals }: Trip, routeSec: number): number {
   const ratio = (paceTotals.actualSec + PRIOR_SEC) / (paceTotals.routeSec + PRIOR_SEC);
-  return Math.round(routeSec * ratio);
+  const scaledSec = Math.min(routeSec, paceTotals.routeSec * MAX_EXTRAPOLATION_FACTOR);
+  return Math.round(routeSec + scaledSec * (ratio - 1));
 }

@@ -15,6 +15,7 @@ import {
 import {
   arriveTrip,
   changeDestination,
+  changeToTimer,
   createTrip,
   endTrip,
   extendTimer,
@@ -97,6 +98,8 @@ function applyEvent(trip: Trip, event: TripEvent): Trip {
       return resumeTrip(trip);
     case 'destinationChanged':
       return changeDestination(trip, event.itinerary);
+    case 'timerSet':
+      return changeToTimer(trip, event);
     case 'timerExtended':
       return extendTimer(trip, event.extraMin);
     case 'nightModeChanged':

@@ -30,6 +30,8 @@ export interface StoredTrip {
   /** Set by a 401 or 429 response, and cleared by the next routed estimate. */
   backOffUntilMs: number | null;
   hasReportedRefusal: boolean;
+  /** Once true, approximate fixes are ignored: they come from cell towers while GPS is lost. */
+  hasHadAccurateFix: boolean;
   route: Route | null;
   /** How far along `route` the car has come. */
   routeOffsetM: number;
@@ -68,6 +70,8 @@ export interface Tracking {
   unconfirmedFix: ReceivedFix | null;
   lastFixTimestampMs: number | null;
   lastAccurateFixAtMs: number | null;
+  /** The position and the pieces' remaining time when the app last left for over a minute. */
+  beforeAbsence: { position: Coordinates; pieceEtaMs: number } | null;
   /** The fix that gave the last fallback estimate. */
   fallbackFix: ReceivedFix | null;
   /** The time from `fix` to the end of the route. Null off the route. */
@@ -102,6 +106,7 @@ export const INITIAL_TRACKING: Tracking = {
   unconfirmedFix: null,
   lastFixTimestampMs: null,
   lastAccurateFixAtMs: null,
+  beforeAbsence: null,
   fallbackFix: null,
   routeEtaSec: null,
   offRouteSinceMs: null,
