@@ -14,7 +14,7 @@ export async function insertRows(client: ClientBase, table: string, rows: object
 export async function* readBatches<Row extends QueryResultRow>(
   client: ClientBase,
   sql: string,
-  batchSize = 1000,
+  batchSize = 250,
 ): AsyncGenerator<Row[]> {
   await client.query(`DECLARE batch_cursor NO SCROLL CURSOR FOR ${sql}`);
   for (;;) {

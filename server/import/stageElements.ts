@@ -122,7 +122,7 @@ export async function* readElements(
       )) FROM osm_ways WHERE osm_ways.id = ANY (way_ids)
     ), '[]') AS lines
     FROM osm_elements WHERE role = '${role}'`;
-  const batchSize = role === 'boundary' ? 10 : 1000;
+  const batchSize = role === 'boundary' ? 10 : 250;
   for await (const rows of readBatches<{ tags: Tags; lineCount: number; lines: (Line | null)[] }>(
     client,
     sql,
