@@ -1,5 +1,12 @@
 // These packages are published as ES modules or as Flow source.
-const transformedPackages = ['react-native', '@react-native', '@react-navigation', 'uuid'];
+const transformedPackages = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'uuid',
+  'fast-check',
+  'pure-rand',
+];
 
 module.exports = {
   preset: '@react-native/jest-preset',

@@ -5,7 +5,8 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
-import { useRuntime } from './appContext';
+import { useObservable, useRuntime } from './appContext';
+import { TouchBlocker } from './components/TouchBlocker';
 import type { RouteParams } from './routes';
 import { AboutScreen } from './screens/about/AboutScreen';
 import { AlbumScreen } from './screens/album/AlbumScreen';
@@ -50,8 +51,12 @@ export function Navigation({ isRecovering }: { isRecovering: boolean }): ReactEl
     return tripController.getSnapshot() ? 'Journey' : 'Home';
   });
 
+  const [currentScreenName, setCurrentScreenName] = useState<string>(initialRouteName);
+  const hasPass = useObservable(parentPass);
+
   function handleScreenChange(): void {
     const screenName = navigationRef.getCurrentRoute()?.name ?? initialRouteName;
+    setCurrentScreenName(screenName);
     soundController.setChildScreenVisible(TRIP_SCREENS.includes(screenName));
     if (CHILD_SCREENS.includes(screenName)) parentPass.revokePass();
   }
@@ -88,6 +93,7 @@ export function Navigation({ isRecovering }: { isRecovering: boolean }): ReactEl
           <Stack.Screen name="ChildLockGuide" component={ChildLockGuideScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <TouchBlocker key={`${currentScreenName} ${hasPass}`} />
     </NavigationContainer>
   );
 }

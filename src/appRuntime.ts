@@ -1,8 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
+import type { WritableValue } from './domain/observableValue';
+import type { GateAttempts } from './domain/parentGate';
 import { createParentPass, type ParentPass } from './domain/parentPass';
 import type { Services } from './services';
 import { createSoundController, type SoundController } from './sound/soundController';
+import { createGateAttempts } from './storage/gateAttempts';
 import { migrateDatabase } from './storage/migrations';
 import { createStore, type Store } from './storage/store';
 import { createQueryClient } from './trip/backendQueries';
@@ -16,6 +19,7 @@ export interface AppRuntime {
   tripController: TripController;
   soundController: SoundController;
   parentPass: ParentPass;
+  gateAttempts: WritableValue<GateAttempts>;
   dispose: () => void;
 }
 
@@ -26,7 +30,7 @@ export function createAppRuntime(services: Services, i18n: I18n): AppRuntime {
   const queryClient = createQueryClient();
   const tripController = createTripController(services, queryClient);
   const soundController = createSoundController({ services, store, tripController, i18n });
-  const parentPass = createParentPass();
+  const parentPass = createParentPass(services.clock.getWallTimeMs);
   const unsubscribeFromAppState = services.appState.subscribe(() => {
     if (services.appState.getSnapshot() === 'background') parentPass.handleBackground();
   });
@@ -37,6 +41,7 @@ export function createAppRuntime(services: Services, i18n: I18n): AppRuntime {
     tripController,
     soundController,
     parentPass,
+    gateAttempts: createGateAttempts(services),
     dispose() {
       unsubscribeFromAppState();
       soundController.dispose();

@@ -11,7 +11,7 @@ export type RouteParams = {
   Album: undefined;
   Search: { purpose: DestinationPurpose };
   TripPreview: { placeId: string; purpose: DestinationPurpose };
-  Timer: { placeId: string | null };
+  Timer: { placeId: string | null; purpose: DestinationPurpose };
   Chooser: { kind: 'puzzle' | 'voice' | 'background' };
   Settings: undefined;
   VoiceRecorder: undefined;

@@ -23,6 +23,8 @@ export interface Services {
   /** True while Guided Access or app pinning is on. */
   childLock: ObservableValue<boolean>;
   accessibility: ObservableValue<AccessibilitySettings>;
+  /** Android's back button. Only the newest listener gets a press, and the system does not. */
+  backButton: { interceptPresses: (listener: () => void) => Unsubscribe };
   keepAwake: { setEnabled: (isEnabled: boolean) => void };
   haptics: { playFeedback: (kind: HapticKind) => void };
   system: SystemService;

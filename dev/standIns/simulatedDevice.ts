@@ -6,6 +6,7 @@ import type {
   PlaceService,
   Services,
 } from '../../src/services';
+import { createSimulatedBackButton, type SimulatedBackButton } from './simulatedBackButton';
 import { createSimulatedCar, type SimulatedCar } from './simulatedCar';
 import { createSimulatedLocation, type SimulatedLocation } from './simulatedLocation';
 import { createSimulatedNetwork, type SimulatedNetwork } from './simulatedNetwork';
@@ -19,6 +20,7 @@ export interface SimulatedDevice {
   appState: WritableValue<AppState>;
   childLock: WritableValue<boolean>;
   accessibility: WritableValue<AccessibilitySettings>;
+  backButton: SimulatedBackButton;
   keepAwake: Services['keepAwake'] & WritableValue<boolean>;
 }
 
@@ -38,6 +40,7 @@ export function createSimulatedDevice(clock: Clock, backend: PlaceService): Simu
       textScale: 1,
       isReduceMotionEnabled: false,
     }),
+    backButton: createSimulatedBackButton(),
     keepAwake: { ...isScreenAwake, setEnabled: isScreenAwake.setValue },
   };
 }

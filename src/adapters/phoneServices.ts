@@ -4,6 +4,7 @@ import type { PlaceService, Services } from '../services';
 import { createAccessibility } from './accessibility';
 import { createAppState } from './appState';
 import { createAudioPlayer } from './audioPlayer';
+import { backButton } from './backButton';
 import { createChildLock } from './childLock';
 import { createConnectivity } from './connectivity';
 import { createDatabase } from './database';
@@ -43,6 +44,7 @@ export function createPhoneServices(placeService: PlaceService): Services {
     appState,
     childLock: createChildLock(),
     accessibility: createAccessibility(),
+    backButton,
     keepAwake,
     haptics,
     system: createSystemService(),

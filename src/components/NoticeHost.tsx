@@ -14,6 +14,10 @@ export function showNotice(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideNotice(): void {
+  Toast.hide();
+}
+
 const TOAST_CONFIG: ToastConfig = { notice: ({ text1 }) => <Notice message={text1} /> };
 
 export function NoticeHost(): ReactElement {

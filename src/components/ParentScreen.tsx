@@ -8,7 +8,7 @@ import { HeaderScenery, type HeroPicture } from './HeaderScenery';
 import { IconButton } from './IconButton';
 import { useLayout } from './useLayout';
 
-interface ParentScreenProps {
+export interface ParentScreenProps {
   title: string;
   /** Shown in place of the title. */
   titleControl?: ReactNode;

@@ -1,7 +1,7 @@
 import { createParentPass } from './parentPass';
 
-function createGrantedPass() {
-  const parentPass = createParentPass();
+function createGrantedPass(getWallTimeMs = () => 0) {
+  const parentPass = createParentPass(getWallTimeMs);
   parentPass.grantPass();
   return parentPass;
 }
@@ -29,6 +29,15 @@ test('the background revokes the pass again after a system dialog has failed', a
   ).rejects.toThrow();
 
   parentPass.handleBackground();
+
+  expect(parentPass.getSnapshot()).toBe(false);
+});
+
+test('a system dialog that stays open for over 5 minutes revokes the pass', async () => {
+  let wallTimeMs = 0;
+  const parentPass = createGrantedPass(() => wallTimeMs);
+
+  await parentPass.keepDuring(async () => (wallTimeMs += 300_001));
 
   expect(parentPass.getSnapshot()).toBe(false);
 });

@@ -1,5 +1,8 @@
 import { createObservableValue, type ObservableValue } from './observableValue';
 
+/** After a longer dialog, the phone has probably been locked or handed over meanwhile. */
+const MAX_DIALOG_DURATION_MS = 300_000;
+
 /** Its value is true from a right answer at the parent gate until it is revoked. */
 export interface ParentPass extends ObservableValue<boolean> {
   grantPass: () => void;
@@ -10,7 +13,7 @@ export interface ParentPass extends ObservableValue<boolean> {
   keepDuring: <Result>(openSystemDialog: () => Promise<Result>) => Promise<Result>;
 }
 
-export function createParentPass(): ParentPass {
+export function createParentPass(getWallTimeMs: () => number): ParentPass {
   const { getSnapshot, subscribe, setValue } = createObservableValue(false);
   let openDialogCount = 0;
 
@@ -23,11 +26,13 @@ export function createParentPass(): ParentPass {
       if (openDialogCount === 0) setValue(false);
     },
     async keepDuring(openSystemDialog) {
+      const openedAtMs = getWallTimeMs();
       openDialogCount += 1;
       try {
         return await openSystemDialog();
       } finally {
         openDialogCount -= 1;
+        if (getWallTimeMs() - openedAtMs > MAX_DIALOG_DURATION_MS) setValue(false);
       }
     },
   };

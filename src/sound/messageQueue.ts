@@ -5,6 +5,15 @@ import type { MessageKind } from './voiceMessages';
 const PIECE_ANIMATION_MS = 1_800;
 const MESSAGE_CHIME_MS = 500;
 
+/** After a longer wait, the trip's catch-up brings a more current message than these. */
+const MAX_WAIT_MS = 60_000;
+const PERISHABLE_KINDS: MessageKind[] = ['remainingTime', 'start', 'progress'];
+/**
+ * The trip queues progress messages 90 s apart, but one can wait behind a call or another screen.
+ * The margin allows for the different lead-ins of two messages that are on time.
+ */
+const MIN_PROGRESS_INTERVAL_MS = 85_000;
+
 const PRIORITIES: Record<MessageKind, number> = {
   remainingTime: 0,
   start: 1,
@@ -21,6 +30,7 @@ export interface MessageQueue {
   delayForAnimation: () => void;
   /** Suspending stops the current message, which then plays again from its start. */
   setSuspended: (isSuspended: boolean) => void;
+  discardWaitingMessage: () => void;
   /** Stops the current message and discards the waiting one. */
   clearMessages: () => void;
   isIdle: () => boolean;
@@ -33,6 +43,8 @@ export function createMessageQueue(options: {
 }): MessageQueue {
   const { clock, playChime, playMessage } = options;
   let waitingKind: MessageKind | null = null;
+  let enqueuedAtMs = 0;
+  let progressPlayedAtMs = -Infinity;
   let current: { kind: MessageKind; playback: AbortController } | null = null;
   let cancelDelay: (() => void) | null = null;
   let isSuspended = true;
@@ -45,7 +57,20 @@ export function createMessageQueue(options: {
     }, delayMs);
   }
 
+  function discardOutdatedMessage(): void {
+    const nowMs = clock.getWallTimeMs();
+    const isStale =
+      waitingKind !== null &&
+      PERISHABLE_KINDS.includes(waitingKind) &&
+      nowMs - enqueuedAtMs > MAX_WAIT_MS;
+    // The absolute value keeps a wall clock that was set back from silencing the voice.
+    const isRepeat =
+      waitingKind === 'progress' && Math.abs(nowMs - progressPlayedAtMs) < MIN_PROGRESS_INTERVAL_MS;
+    if (isStale || isRepeat) waitingKind = null;
+  }
+
   function announceWaitingMessage(): void {
+    discardOutdatedMessage();
     if (waitingKind === null || isSuspended || current || cancelDelay) return;
     playChime();
     startDelay(MESSAGE_CHIME_MS);
@@ -56,14 +81,20 @@ export function createMessageQueue(options: {
     const message = { kind: waitingKind, playback: new AbortController() };
     current = message;
     waitingKind = null;
+    const startedAtMs = clock.getWallTimeMs();
     await playMessage(message.kind, message.playback.signal);
     if (current !== message) return;
+    if (message.kind === 'progress') progressPlayedAtMs = startedAtMs;
     current = null;
     announceWaitingMessage();
   }
 
   function enqueueMessage(kind: MessageKind): void {
-    if (waitingKind === null || PRIORITIES[kind] > PRIORITIES[waitingKind]) waitingKind = kind;
+    discardOutdatedMessage();
+    if (waitingKind === null || PRIORITIES[kind] >= PRIORITIES[waitingKind]) {
+      waitingKind = kind;
+      enqueuedAtMs = clock.getWallTimeMs();
+    }
     announceWaitingMessage();
   }
 
@@ -83,6 +114,9 @@ export function createMessageQueue(options: {
       if (!isSuspended) return announceWaitingMessage();
       if (current) enqueueMessage(current.kind);
       stopCurrentMessage();
+    },
+    discardWaitingMessage() {
+      waitingKind = null;
     },
     clearMessages() {
       waitingKind = null;

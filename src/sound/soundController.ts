@@ -117,7 +117,9 @@ export function createSoundController(dependencies: SoundDependencies): SoundCon
   function handleTripChange(): void {
     const trip = tripController.getSnapshot();
     if (hasTripStateChanged(previousTrip, trip)) {
-      messageQueue.clearMessages();
+      // The arrival's message waits for the clip that is playing.
+      if (trip?.state === 'arrived') messageQueue.discardWaitingMessage();
+      else messageQueue.clearMessages();
       isArrivalEffectPending = trip?.state === 'arrived' && !trip.isNightMode;
     }
     previousTrip = trip;

@@ -1,13 +1,23 @@
+import { createObservableValue, type WritableValue } from '../domain/observableValue';
 import { gateAttemptsSchema, NO_ATTEMPTS, type GateAttempts } from '../domain/parentGate';
 import { selectRows, type StorageContext } from './sql';
 
-export function loadGateAttempts(context: StorageContext): GateAttempts {
-  return selectRows(context, gateAttemptsSchema, 'SELECT * FROM parentGate')[0] ?? NO_ATTEMPTS;
-}
+/** The attempts at the parent gate. They hold in memory even when they cannot be saved. */
+export function createGateAttempts(context: StorageContext): WritableValue<GateAttempts> {
+  const [storedAttempts] = selectRows(context, gateAttemptsSchema, 'SELECT * FROM parentGate');
+  const attempts = createObservableValue(storedAttempts ?? NO_ATTEMPTS);
 
-export function saveGateAttempts({ database }: StorageContext, attempts: GateAttempts): void {
-  database.execute(
-    'INSERT OR REPLACE INTO parentGate (id, wrongAnswerCount, lockedAtMs) VALUES (1, ?, ?)',
-    [attempts.wrongAnswerCount, attempts.lockedAtMs],
-  );
+  attempts.subscribe(() => {
+    const { wrongAnswerCount, lockedAtMs } = attempts.getSnapshot();
+    try {
+      context.database.execute(
+        'INSERT OR REPLACE INTO parentGate (id, wrongAnswerCount, lockedAtMs) VALUES (1, ?, ?)',
+        [wrongAnswerCount, lockedAtMs],
+      );
+    } catch (error) {
+      // A full disk must not lock the parent out.
+      context.logger.logWarning('Saving the parent gate attempts failed', error);
+    }
+  });
+  return attempts;
 }

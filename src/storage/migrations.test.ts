@@ -4,7 +4,7 @@ import initSqlJs from 'sql.js';
 import { createSqlJsDatabase } from '../../dev/standIns/sqlJsDatabase';
 import { createStorageContext } from '../../test/settings/createStorageContext';
 import { listEarnedCards } from './earnedCards';
-import { loadGateAttempts } from './gateAttempts';
+import { createGateAttempts } from './gateAttempts';
 import { migrateDatabase } from './migrations';
 import { createStore } from './store';
 import { loadLatestTrip } from './trips';
@@ -93,6 +93,6 @@ describe('a database of version 1', () => {
   });
 
   test('keeps its count of wrong gate answers', () => {
-    expect(loadGateAttempts(context).wrongAnswerCount).toBe(2);
+    expect(createGateAttempts(context).getSnapshot().wrongAnswerCount).toBe(2);
   });
 });

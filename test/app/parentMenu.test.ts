@@ -12,6 +12,7 @@ import {
   reportEta,
   startTimerTrip,
   startTrip,
+  user,
 } from '../appActions';
 import { getMinutesLeft, getPieceCount, listTripStates, listVoiceClips } from '../appQueries';
 import type { TestServices } from '../createTestServices';
@@ -24,7 +25,7 @@ async function renderTimerTrip(): Promise<TestServices> {
 }
 
 describe('opening the menu', () => {
-  test('a press shorter than 3 s does nothing', async () => {
+  test('a press shorter than 3 s does not open the gate', async () => {
     await renderTimerTrip();
     await holdParentCorner(PARENT_MENU_HOLD_MS - 100);
     expect(screen.queryByText('Grown-ups only')).toBeNull();
@@ -45,6 +46,23 @@ describe('opening the menu', () => {
     await holdParentCorner(PARENT_MENU_HOLD_MS);
 
     expect(screen.getByText('Grown-ups only')).toBeVisible();
+  });
+
+  test('a short press explains the long one', async () => {
+    await renderTimerTrip();
+
+    await holdParentCorner(500);
+
+    expect(screen.getByText(/hold the corner for 3 seconds/)).toBeOnTheScreen();
+  });
+
+  test('a menu that is left open closes', async () => {
+    await renderTimerTrip();
+    await openParentMenu();
+
+    await advanceTime(45);
+
+    expect(screen.queryByText('End trip')).toBeNull();
   });
 
   test('an unanswered gate gives the puzzle back', async () => {
@@ -184,4 +202,13 @@ describe('one trip at a time', () => {
     await pressButton('Cancel');
     expect(listTripStates(services)).toEqual(['active']);
   });
+});
+
+test('the confirmation for ending a trip offers the arrival', async () => {
+  const services = await renderTimerTrip();
+  await chooseFromParentMenu(/^End trip/);
+
+  await user.press(screen.getAllByRole('button', { name: 'We’re here' }).at(-1));
+
+  expect(listTripStates(services)).toEqual(['arrived']);
 });

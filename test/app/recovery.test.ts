@@ -77,6 +77,7 @@ test('a trip that follows an arrived one is still on Journey after backgrounding
   const services = await renderApp();
   await startTimerTrip(10);
   await chooseFromParentMenu('We’re here');
+  await pressButton('Turn over your card');
   await pressButton('Done');
   await startTimerTrip(20);
 

@@ -40,6 +40,7 @@ test('10 s without a fix offer the timer', async () => {
 test('approximate location gives an ETA and says that arrival is manual', async () => {
   await renderApp(({ location }) => (location.conditions.permissionAnswer = 'approximate'));
   await previewTrip();
+  await advanceTime(3);
 
   expect(screen.getByText('20 min')).toBeVisible();
   expect(screen.getByText('Your location is approximate')).toBeVisible();

@@ -11,9 +11,6 @@ import { systemClock } from '../../src/adapters/systemClock';
 import { migrateDatabase } from '../../src/storage/migrations';
 import type { StorageContext } from '../../src/storage/sql';
 
-/** react-native-web logs this for each use of Android's back button API. */
-const BACK_HANDLER_MESSAGE = 'BackHandler is not supported on web and should not be used.';
-
 /** Allows for Vite's first dependency bundling, and for a whole trip, on a slow machine. */
 const TIMEOUT_MS = 120_000;
 
@@ -56,8 +53,7 @@ export async function openBlankPage(
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    const text = message.text();
-    if (message.type() === 'error' && text !== BACK_HANDLER_MESSAGE) errors.push(text);
+    if (message.type() === 'error') errors.push(message.text());
   });
   return { page, errors };
 }

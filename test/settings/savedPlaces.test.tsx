@@ -46,9 +46,9 @@ test('a new name is stored without stray spaces', async () => {
   expect(listPlaces(services)).toMatchObject([{ label: 'Grandma’s zoo' }]);
 });
 
-test('a blank name is refused', async () => {
+test.each(['   ', ', ', '\u200B'])('the blank name %j is refused', async (name) => {
   await renderExpandedZoo();
-  await enterName('   ');
+  await enterName(name);
   expect(screen.getByText('Type a name.')).toBeOnTheScreen();
 });
 

@@ -143,6 +143,12 @@ export const app: Translation<typeof englishApp> = {
     message: 'Eine Fahrt läuft schon. Wenn du sie beendest, gibt es keine Sammelkarte.',
     confirm: 'Beenden und starten',
   },
+  waitingCard: {
+    title: 'Eine Karte wartet',
+    message: 'Die letzte Fahrt ist am Ziel, und ihre Karte wurde noch nicht umgedreht.',
+    open: 'Karte ansehen',
+    confirm: 'Trotzdem starten',
+  },
   timer: {
     title: 'Timer stellen',
     minutes: 'Minuten',

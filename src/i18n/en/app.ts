@@ -136,6 +136,12 @@ export const app = {
     message: 'One trip is already on its way. Ending it gives no reward card.',
     confirm: 'End it and start',
   },
+  waitingCard: {
+    title: 'A card is waiting',
+    message: 'The last trip has arrived, and its card hasn’t been turned over yet.',
+    open: 'See the card',
+    confirm: 'Start anyway',
+  },
   timer: {
     title: 'Set a timer',
     minutes: 'minutes',

@@ -141,6 +141,12 @@ export const app: Translation<typeof englishApp> = {
     message: 'Ya hay un viaje en marcha. Si lo terminas, no habrá carta de premio.',
     confirm: 'Terminar y empezar',
   },
+  waitingCard: {
+    title: 'Hay una carta esperando',
+    message: 'El último viaje ya ha llegado, y aún falta darle la vuelta a su carta.',
+    open: 'Ver la carta',
+    confirm: 'Empezar igualmente',
+  },
   timer: {
     title: 'Temporizador',
     minutes: 'minutos',

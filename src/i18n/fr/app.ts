@@ -144,6 +144,12 @@ export const app: Translation<typeof englishApp> = {
     message: 'Un trajet est déjà en cours. Si tu l’arrêtes, il n’y aura pas de carte surprise.',
     confirm: 'Arrêter et repartir',
   },
+  waitingCard: {
+    title: 'Une carte t’attend',
+    message: 'Le dernier trajet est arrivé, et sa carte n’a pas encore été retournée.',
+    open: 'Voir la carte',
+    confirm: 'Partir quand même',
+  },
   timer: {
     title: 'Régler un minuteur',
     minutes: 'minutes',

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import bear from '../../../assets/images/characters/bear-party.webp';
 import bunny from '../../../assets/images/characters/bunny-party.webp';
 import { useAccessibility, useRuntime, useServices } from '../../appContext';
@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Picture } from '../../components/Picture';
 import { RaisedPressable } from '../../components/RaisedPressable';
 import { useBackButton } from '../../components/useBackButton';
+import { useEasedValue } from '../../components/useEasedValue';
 import { useLayout } from '../../components/useLayout';
 import { useResetNavigation } from '../../components/useResetNavigation';
 import { colors, sizes, spacing } from '../../theme';
@@ -30,6 +31,7 @@ export function ArrivalScreen(): ReactElement {
   const [isFlipped, setIsFlipped] = useState(trip?.isCardFlipped ?? false);
   const isNightMode = trip?.isNightMode ?? false;
   const friendSize = { width: 108 * scale, height: 144 * scale };
+  const doneOpacity = useEasedValue(isFlipped ? 1 : 0, { durationMs: 500 });
   useBackButton();
 
   useEffect(() => {
@@ -68,18 +70,23 @@ export function ArrivalScreen(): ReactElement {
             />
           )}
         </View>
-        <RaisedPressable
-          aria-label={t('arrival.done')}
-          edgeColor={colors.translucentEdge}
-          radius={sizes.childTarget / 2}
-          faceStyle={styles.doneFace}
-          onPress={finishArrival}
-        >
-          <Icon name="house" size={28} />
-          <AppText variant="title" fixedSize={26}>
-            {t('arrival.done')}
-          </AppText>
-        </RaisedPressable>
+        {/* It appears with the card's face, so that a stray tap cannot skip the surprise. */}
+        <Animated.View style={[styles.doneRow, { opacity: doneOpacity }]}>
+          {isFlipped && (
+            <RaisedPressable
+              aria-label={t('arrival.done')}
+              edgeColor={colors.translucentEdge}
+              radius={sizes.childTarget / 2}
+              faceStyle={styles.doneFace}
+              onPress={finishArrival}
+            >
+              <Icon name="house" size={28} />
+              <AppText variant="title" fixedSize={26}>
+                {t('arrival.done')}
+              </AppText>
+            </RaisedPressable>
+          )}
+        </Animated.View>
       </View>
       {!isReduceMotionEnabled && !isNightMode && <Confetti />}
       {isNightMode && !isFlipped && <View style={[StyleSheet.absoluteFill, styles.night]} />}
@@ -97,6 +104,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
+  doneRow: { height: sizes.childTarget + sizes.edge },
   doneFace: {
     height: sizes.childTarget,
     flexDirection: 'row',

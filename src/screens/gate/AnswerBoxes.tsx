@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { useLayout } from '../../components/useLayout';
 import { colors, radii, spacing } from '../../theme';
 
-/** Every sum is between 22 and 38. */
+/** Every sum has two digits. */
 export const ANSWER_LENGTH = 2;
 
 export function AnswerBoxes({ digits }: { digits: string }): ReactElement {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import owlAsleep from '../../../assets/images/characters/owl-asleep.webp';
 import owlPeeking from '../../../assets/images/characters/owl-peeking.webp';
+import { useTrip } from '../../appContext';
 import { AppText } from '../../components/AppText';
 import { Columns } from '../../components/Columns';
 import { ErrorText } from '../../components/ErrorText';
@@ -10,6 +11,7 @@ import { Panel } from '../../components/Panel';
 import { ParentScreen } from '../../components/ParentScreen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBackButton } from '../../components/useBackButton';
+import { useIdleTimeout } from '../../components/useIdleTimeout';
 import { useLayout } from '../../components/useLayout';
 import { colors, spacing } from '../../theme';
 import { ANSWER_LENGTH, AnswerBoxes } from './AnswerBoxes';
@@ -23,10 +25,17 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
   const { challenge, remainingTryCount, lockoutSec, submitAnswer } = useParentGate();
   const [digits, setDigits] = useState('');
   const isLocked = lockoutSec > 0;
+  // Without a trip the gate waits, since cancelling would discard what is typed behind it.
+  const reportActivity = useIdleTimeout(onCancel, useTrip() !== null && !isLocked);
   useBackButton(onCancel);
   useAnnouncement(isLocked ? t('gate.lockedTitle') : null);
   // A text field of the covered screen may still hold the keyboard open over the keypad.
   useEffect(() => Keyboard.dismiss(), []);
+
+  function editDigits(edit: (typed: string) => string): void {
+    setDigits(edit);
+    reportActivity();
+  }
 
   function handleSubmit(): void {
     if (digits === '') return;
@@ -73,8 +82,8 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
   const keypad = (
     <Keypad
       disabled={isLocked}
-      onDigit={(digit) => setDigits((typed) => (typed + digit).slice(0, ANSWER_LENGTH))}
-      onDelete={() => setDigits((typed) => typed.slice(0, -1))}
+      onDigit={(digit) => editDigits((typed) => (typed + digit).slice(0, ANSWER_LENGTH))}
+      onDelete={() => editDigits((typed) => typed.slice(0, -1))}
       onSubmit={handleSubmit}
     />
   );

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useRuntime, useServices } from '../../appContext';
+import { useObservable, useRuntime, useServices } from '../../appContext';
 import {
   addWrongAnswer,
   countRemainingTries,
@@ -7,10 +7,8 @@ import {
   getLockoutSec,
   NO_ATTEMPTS,
   pickChallenge,
-  type GateAttempts,
   type GateChallenge,
 } from '../../domain/parentGate';
-import { loadGateAttempts, saveGateAttempts } from '../../storage/gateAttempts';
 
 interface ParentGateState {
   challenge: GateChallenge;
@@ -21,11 +19,10 @@ interface ParentGateState {
 }
 
 export function useParentGate(): ParentGateState {
-  const services = useServices();
-  const { clock, random, haptics, logger } = services;
-  const { parentPass } = useRuntime();
+  const { clock, random, haptics } = useServices();
+  const { parentPass, gateAttempts } = useRuntime();
   const [challenge, setChallenge] = useState(() => pickChallenge(random.getFraction()));
-  const [attempts, setAttempts] = useState(() => loadGateAttempts(services));
+  const attempts = useObservable(gateAttempts);
   const [nowMs, setNowMs] = useState(clock.getWallTimeMs);
   const lockoutSec = getLockoutSec(attempts, nowMs);
 
@@ -34,25 +31,15 @@ export function useParentGate(): ParentGateState {
     return clock.scheduleTimeout(() => setNowMs(clock.getWallTimeMs()), 1000);
   }, [clock, lockoutSec, nowMs]);
 
-  function recordAttempts(nextAttempts: GateAttempts): void {
-    setAttempts(nextAttempts);
-    try {
-      saveGateAttempts(services, nextAttempts);
-    } catch (error) {
-      // A full disk must not lock the parent out, and the count in memory still applies.
-      logger.logWarning('Saving the parent gate attempts failed', error);
-    }
-  }
-
   function submitAnswer(answer: number): void {
     if (answer === getAnswer(challenge)) {
-      recordAttempts(NO_ATTEMPTS);
+      gateAttempts.setValue(NO_ATTEMPTS);
       parentPass.grantPass();
       return;
     }
     const answeredAtMs = clock.getWallTimeMs();
     haptics.playFeedback('warning');
-    recordAttempts(addWrongAnswer(attempts, answeredAtMs));
+    gateAttempts.setValue(addWrongAnswer(attempts, answeredAtMs));
     setNowMs(answeredAtMs);
     setChallenge(pickChallenge(random.getFraction(), challenge));
   }

@@ -9,9 +9,6 @@ import { ParentGate } from '../gate/ParentGate';
 import { ParentMenu } from '../parentMenu/ParentMenu';
 import { JourneyScene } from './JourneyScene';
 
-/** A child who opens the gate by accident gets the puzzle back without help. */
-const GATE_TIMEOUT_MS = 45_000;
-
 export function JourneyScreen(): ReactElement {
   const { keepAwake } = useServices();
   const { parentPass } = useRuntime();
@@ -23,7 +20,6 @@ export function JourneyScreen(): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // The menu leads to other screens, and must be closed when they return here.
   if (isMenuOpen && !isFocused) setIsMenuOpen(false);
-  const isGateVisible = isMenuOpen && !hasPass;
 
   const closeMenu = useCallback(() => {
     setIsMenuOpen(false);
@@ -43,18 +39,12 @@ export function JourneyScreen(): ReactElement {
     return () => keepAwake.setEnabled(false);
   }, [isFocused, keepAwake]);
 
-  useEffect(() => {
-    if (!isGateVisible) return;
-    const timeoutId = setTimeout(closeMenu, GATE_TIMEOUT_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isGateVisible, closeMenu]);
-
   return (
     <View style={styles.screen}>
       <View aria-hidden={isMenuOpen} style={StyleSheet.absoluteFill}>
         {trip && <JourneyScene key={trip.id} trip={trip} onOpenMenu={() => setIsMenuOpen(true)} />}
       </View>
-      {isGateVisible && <ParentGate onCancel={closeMenu} />}
+      {isMenuOpen && !hasPass && <ParentGate onCancel={closeMenu} />}
       {isMenuOpen && hasPass && trip && <ParentMenu trip={trip} onClose={closeMenu} />}
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useServices } from '../../appContext';
 import { Icon } from '../../components/Icon';
-import { showNotice } from '../../components/NoticeHost';
+import { hideNotice, showNotice } from '../../components/NoticeHost';
 import { useEasedValue } from '../../components/useEasedValue';
 import { colors, radii, sizes } from '../../theme';
 
@@ -28,6 +28,8 @@ export function ParentCorner({ onOpen }: { onOpen: () => void }): ReactElement {
     holdTimeoutId.current = setTimeout(() => {
       holdTimeoutId.current = null;
       haptics.playFeedback('tap');
+      // The hint would cover the gate's lowest keys.
+      hideNotice();
       onOpen();
     }, HOLD_DURATION_MS);
   }

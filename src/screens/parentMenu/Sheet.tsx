@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useEasedValue } from '../../components/useEasedValue';
+import { useIdleTimeout } from '../../components/useIdleTimeout';
 import { useLayout } from '../../components/useLayout';
 import { colors, radii, spacing } from '../../theme';
 
@@ -12,15 +13,17 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A card over the dimmed screen: at the bottom of a phone, in the middle of a tablet. */
+/** A card over the dimmed screen: at the bottom of a phone, in the middle of a tablet. It closes when idle. */
 export function Sheet({ header, onDismiss, children }: SheetProps): ReactElement {
   const { insets, isTablet, isNarrow } = useLayout();
   const opacity = useEasedValue(1, { durationMs: 250, from: 0 });
+  const reportActivity = useIdleTimeout(onDismiss);
   const margin = { paddingHorizontal: isNarrow ? spacing.m : spacing.margin };
 
   return (
     <Animated.View
       onAccessibilityEscape={onDismiss}
+      onTouchStart={reportActivity}
       style={[
         StyleSheet.absoluteFill,
         styles.scrim,

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ErrorText } from '../../components/ErrorText';
 import { useStoreWriter } from '../../components/useStoreWriter';
-import type { Place } from '../../domain/place';
+import { collapseWhitespace, type Place } from '../../domain/place';
 import { renamePlace } from '../../storage/places';
 import { colors, radii, spacing } from '../../theme';
 
@@ -30,7 +30,8 @@ export function RenamePlaceDialog({ place, onClose }: RenamePlaceDialogProps): R
   }
 
   function handleSave(): void {
-    const label = text.trim().replace(/\s+/g, ' ');
+    // The name is the part before the first comma, so a leading comma would leave it empty.
+    const label = collapseWhitespace(text).replace(/^[, ]+/, '');
     if (label === '') return setError(t('places.nameMissing'));
     if (writeData((context) => renamePlace(context, place.id, label))) onClose();
     // The writer's notice lies under this dialog.

@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { ParentScreen } from '../../components/ParentScreen';
 import { useLayout } from '../../components/useLayout';
 import { useStoreWriter } from '../../components/useStoreWriter';
-import type { LabelledPoint } from '../../domain/place';
+import { collapseWhitespace, type LabelledPoint } from '../../domain/place';
 import type { ScreenProps } from '../../routes';
 import { savePlace } from '../../storage/places';
 import { saveSearchEntry } from '../../storage/searchEntries';
@@ -31,7 +31,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   const { writeData } = useStoreWriter();
   const { isShort } = useLayout();
   const [text, setText] = useState('');
-  const query = text.trim().replace(/\s+/g, ' ');
+  const query = collapseWhitespace(text);
   const { position, focus } = useSearchFocus();
   const search = usePlaceSearch(query, focus);
 
@@ -51,7 +51,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
 
   function openTimer(): void {
     Keyboard.dismiss();
-    navigation.navigate('Timer', { placeId: null });
+    navigation.navigate('Timer', { placeId: null, purpose });
   }
 
   const searchField = (
@@ -78,14 +78,12 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
               {t('common.mapCredit')}
             </AppText>
           )}
-          {purpose === 'newTrip' && (
-            <Button
-              variant="secondary"
-              icon="timer"
-              label={t('common.useTimer')}
-              onPress={openTimer}
-            />
-          )}
+          <Button
+            variant="secondary"
+            icon="timer"
+            label={t('common.useTimer')}
+            onPress={openTimer}
+          />
         </>
       }
     >

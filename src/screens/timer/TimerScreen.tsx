@@ -9,9 +9,9 @@ import { Columns } from '../../components/Columns';
 import { DashedRule } from '../../components/DashedRule';
 import { ErrorText } from '../../components/ErrorText';
 import { Panel } from '../../components/Panel';
-import { ParentScreen } from '../../components/ParentScreen';
+
 import { Section } from '../../components/Section';
-import { StartTripButton } from '../../components/StartTripButton';
+import { TripSetupScreen } from '../../components/TripSetupScreen';
 import { TripSummary } from '../../components/TripSummary';
 import { parseTimerMinutes } from '../../domain/timerDuration';
 import { MAX_TIMER_MIN, MIN_TIMER_MIN } from '../../domain/trip/limits';
@@ -26,19 +26,27 @@ const INITIAL_MINUTES = 30;
 
 export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
   const { t } = useTranslation();
+  const { placeId, purpose } = route.params;
   const { tripController } = useRuntime();
-  const place = useStoredData().places.find(({ id }) => id === route.params.placeId) ?? null;
+  const place = useStoredData().places.find(({ id }) => id === placeId) ?? null;
   const [text, setText] = useState(String(INITIAL_MINUTES));
   const minutes = parseTimerMinutes(text);
-  const startTrip =
-    minutes === null ? undefined : (): void => tripController.startTimerTrip(minutes, place);
+  const actions =
+    minutes === null
+      ? null
+      : {
+          startTrip: () => tripController.startTimerTrip(minutes, place),
+          redirectTrip: () => tripController.changeToTimer(minutes, place),
+        };
 
   return (
-    <ParentScreen
+    <TripSetupScreen
       title={t('timer.title')}
       hero={HERO}
       isFullWidth
-      footer={<StartTripButton startTrip={startTrip} />}
+      purpose={purpose}
+      placeId={placeId}
+      actions={actions}
     >
       <Columns
         first={
@@ -67,6 +75,6 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
           </>
         }
       />
-    </ParentScreen>
+    </TripSetupScreen>
   );
 }

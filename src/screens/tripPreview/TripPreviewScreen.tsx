@@ -7,15 +7,16 @@ import { Button } from '../../components/Button';
 import { ChildLockReminder } from '../../components/ChildLockReminder';
 import { ChoiceTiles } from '../../components/ChoiceTiles';
 import { Columns } from '../../components/Columns';
-import { ParentScreen } from '../../components/ParentScreen';
+
 import { StateMessage } from '../../components/StateMessage';
+import { TripSetupScreen } from '../../components/TripSetupScreen';
 import { useLayout } from '../../components/useLayout';
 import type { Place } from '../../domain/place';
 import type { ScreenProps } from '../../routes';
 import type { Store } from '../../storage/store';
 import { DestinationPanel } from './DestinationPanel';
 import { PlanAdvice } from './PlanAdvice';
-import { PreviewActions } from './PreviewActions';
+
 import { useTripPlan } from './useTripPlan';
 
 const HERO = [
@@ -32,15 +33,23 @@ function getPlace(store: Store, placeId: string): Place {
 export function TripPreviewScreen({ navigation, route }: ScreenProps<'TripPreview'>): ReactElement {
   const { t } = useTranslation();
   const { placeId, purpose } = route.params;
-  const { store } = useRuntime();
+  const { store, tripController } = useRuntime();
   const { isWide } = useLayout();
   // Read once: every write reloads the places, and a new object would restart the planning.
   const [place] = useState(() => getPlace(store, placeId));
   const { plan, isApproximate, retry } = useTripPlan(place);
   const canFollowLocation = ['locating', 'routing', 'ready'].includes(plan.status);
 
+  const actions =
+    plan.status === 'ready'
+      ? {
+          startTrip: () => tripController.startLocationTrip(place, plan.estimate),
+          redirectTrip: () => tripController.changeDestination(place, plan.estimate),
+        }
+      : null;
+
   function openTimer(): void {
-    navigation.navigate('Timer', { placeId });
+    navigation.navigate('Timer', { placeId, purpose });
   }
 
   const destination = (
@@ -63,12 +72,17 @@ export function TripPreviewScreen({ navigation, route }: ScreenProps<'TripPrevie
   const hasTwoColumns = canFollowLocation && purpose === 'newTrip';
 
   return (
-    <ParentScreen
+    <TripSetupScreen
       title={purpose === 'newTrip' ? t('preview.title') : t('preview.changeTitle')}
       hero={HERO}
       isFullWidth={hasTwoColumns && isWide}
+      purpose={purpose}
+      placeId={placeId}
+      actions={actions}
       footer={
-        <PreviewActions place={place} plan={plan} purpose={purpose} onOpenTimer={openTimer} />
+        canFollowLocation ? undefined : (
+          <Button icon="timer" label={t('preview.setTimer')} onPress={openTimer} />
+        )
       }
     >
       {hasTwoColumns ? (
@@ -94,6 +108,6 @@ export function TripPreviewScreen({ navigation, route }: ScreenProps<'TripPrevie
       ) : (
         destination
       )}
-    </ParentScreen>
+    </TripSetupScreen>
   );
 }

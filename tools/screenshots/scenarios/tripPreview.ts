@@ -8,6 +8,7 @@ import {
   LONG_PLACE_NAME,
   loseGpsSignal,
   previewTrip,
+  startTimerTrip,
   startTrip,
   turnOnChildLock,
 } from './steps';
@@ -98,6 +99,17 @@ const scenarios: Scenario[] = [
       await showEstimate(app, 'Willow Farm');
       await app.pressControl(app.t('common.start'));
       await app.waitForText(app.t('replaceTrip.title'));
+    },
+  },
+  {
+    name: 'tripPreview-waitingCard',
+    async reachState(app) {
+      await startTimerTrip(app);
+      await leaveJourney(app);
+      await showEstimate(app);
+      await app.advanceTime(30 * 60);
+      await app.pressControl(app.t('common.start'));
+      await app.waitForText(app.t('waitingCard.title'));
     },
   },
   {
