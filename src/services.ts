@@ -70,7 +70,7 @@ export interface AccessibilitySettings {
   isReduceMotionEnabled: boolean;
 }
 
-export type HapticKind = 'tap' | 'success' | 'warning';
+type HapticKind = 'tap' | 'success' | 'warning';
 
 export interface SystemService {
   platform: 'ios' | 'android';

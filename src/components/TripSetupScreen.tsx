@@ -10,7 +10,7 @@ import { useResetNavigation } from './useResetNavigation';
 import { useStoreWriter } from './useStoreWriter';
 
 /** The two ways to use what the screen has set up. */
-export interface TripActions {
+interface TripActions {
   /** Starts a new trip, which ends the open one. */
   startTrip: () => void;
   /** Continues the open trip with its pieces. */
