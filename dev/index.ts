@@ -4,7 +4,7 @@ import { name as appName } from '../app.json';
 import { createHttpPlaceService } from '../src/adapters/httpPlaceService';
 import { createPhoneServices } from '../src/adapters/phoneServices';
 import { App } from '../src/App';
-import { closeLeftoverDatabase } from './phone/closeLeftoverDatabase';
+import { closeStaleConnection } from './phone/closeStaleConnection';
 import { addDriveSimulator } from './phone/driveSimulator';
 import { createFakePlaceService } from './standIns/fakePlaceService';
 
@@ -12,7 +12,7 @@ import { createFakePlaceService } from './standIns/fakePlaceService';
 const baseUrl = process.env.BACKEND_URL;
 const apiKey = process.env.API_KEY;
 
-closeLeftoverDatabase();
+closeStaleConnection();
 const phoneServices = createPhoneServices(
   baseUrl ? createHttpPlaceService({ baseUrl, apiKey }) : createFakePlaceService(),
 );

@@ -12,14 +12,16 @@ const { t } = createI18n(['en']);
 
 export const user = userEvent.setup({ advanceTimers: (delayMs) => advanceTime(delayMs / 1000) });
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await user.press(screen.getByRole('button', { name }));
+export async function pressControl(
+  role: 'button' | 'radio' | 'switch',
+  name: string | RegExp,
+): Promise<void> {
+  await user.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }
 
-export async function pressSwitch(name: string | RegExp): Promise<void> {
-  await user.press(screen.getByRole('switch', { name }));
-  await advanceTime(0);
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
 }
 
 export async function enterGateAnswer(answer: number): Promise<void> {

@@ -1,8 +1,9 @@
-import { createSeededRandom } from '../dev/replay/seededRandom';
-import { createSimulatedClock } from '../dev/replay/simulatedClock';
+import { createSeededRandom } from '../dev/standIns/seededRandom';
+import { createSimulatedClock } from '../dev/standIns/simulatedClock';
 import { createFakePlaceService, getFakePlace } from '../dev/standIns/fakePlaceService';
 import { createSimulatedDevice } from '../dev/standIns/simulatedDevice';
-import { savePlace } from '../src/storage/places';
+import { insertPhoto } from '../src/storage/photos';
+import { savePlace, setPlaceKind } from '../src/storage/places';
 import type { StorageContext } from '../src/storage/sql';
 import { createQueryClient } from '../src/trip/backendQueries';
 import { createTripController } from '../src/trip/tripController';
@@ -35,4 +36,16 @@ export function seedCards(context: StorageContext, cardCount: number): void {
     clock.advanceTime(DAY_MS);
   }
   controller.dispose();
+}
+
+export function seedFavorites(context: StorageContext, favoriteCount: number): void {
+  for (let index = 1; index <= favoriteCount; index += 1) {
+    const point = { label: `Playground ${index}, Exampletown`, lat: 10, lon: index };
+    setPlaceKind(context, savePlace(context, point), 'favorite');
+  }
+}
+
+/** Stores rows for photo-1.jpg and so on, without their files. */
+export function seedPhotos(context: StorageContext, photoCount: number): void {
+  for (let index = 1; index <= photoCount; index += 1) insertPhoto(context, `photo-${index}.jpg`);
 }

@@ -3,11 +3,12 @@ import { createObservableValue, type WritableValue } from '../../src/domain/obse
 import type { AppState, Logger } from '../../src/services';
 import { migrateDatabase } from '../../src/storage/migrations';
 import type { TripServices } from '../../src/trip/tripController';
+import { setQueryClock } from '../standIns/queryClock';
+import { createSeededRandom } from '../standIns/seededRandom';
+import { createSimulatedClock, type SimulatedClock } from '../standIns/simulatedClock';
 import { createSqlJsDatabase } from '../standIns/sqlJsDatabase';
 import { createScriptedBackend, type RouteSource, type ScriptedBackend } from './scriptedBackend';
 import { createScriptedLocation, type ScriptedLocation } from './scriptedLocation';
-import { createSeededRandom } from './seededRandom';
-import { createSimulatedClock, setQueryClock, type SimulatedClock } from './simulatedClock';
 
 export interface ReplayServices extends TripServices {
   placeService: ScriptedBackend;

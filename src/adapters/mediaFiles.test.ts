@@ -1,8 +1,8 @@
-import { filePaths, mkdir, moveFile, resetFileSystem } from '../../test/settings/fakeFileSystem';
+import { filePaths, mkdir, moveFile, resetFileSystem } from '../../test/fakes/fakeFileSystem';
 import { createMediaFiles } from './mediaFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../test/settings/fakeFileSystem'),
+  jest.requireActual('../../test/fakes/fakeFileSystem'),
 );
 
 const mediaFiles = createMediaFiles();

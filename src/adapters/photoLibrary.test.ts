@@ -1,11 +1,11 @@
 import ImageEditor from '@react-native-community/image-editor';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { filePaths, resetFileSystem } from '../../test/settings/fakeFileSystem';
+import { filePaths, resetFileSystem } from '../../test/fakes/fakeFileSystem';
 import { createMediaFiles } from './mediaFiles';
 import { createPhotoLibrary } from './photoLibrary';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../test/settings/fakeFileSystem'),
+  jest.requireActual('../../test/fakes/fakeFileSystem'),
 );
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('@react-native-community/image-editor', () => ({ cropImage: jest.fn() }));

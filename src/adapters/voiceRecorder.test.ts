@@ -1,5 +1,5 @@
 import { AudioManager, FileFormat } from 'react-native-audio-api';
-import { filePaths, resetFileSystem } from '../../test/settings/fakeFileSystem';
+import { filePaths, resetFileSystem } from '../../test/fakes/fakeFileSystem';
 import { createMediaFiles } from './mediaFiles';
 import { createVoiceRecorder } from './voiceRecorder';
 
@@ -14,7 +14,7 @@ const mockRecorder = {
 };
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  jest.requireActual('../../test/settings/fakeFileSystem'),
+  jest.requireActual('../../test/fakes/fakeFileSystem'),
 );
 jest.mock('react-native-audio-api', () => ({
   ...jest.requireActual('react-native-audio-api/mock'),

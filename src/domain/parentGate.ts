@@ -46,7 +46,7 @@ export function addWrongAnswer(attempts: GateAttempts, nowMs: number): GateAttem
     : { wrongAnswerCount: 0, lockedAtMs: nowMs };
 }
 
-export function countRemainingTries(attempts: GateAttempts): number {
+export function countRemainingAttempts(attempts: GateAttempts): number {
   return MAX_WRONG_ANSWER_COUNT - attempts.wrongAnswerCount;
 }
 

@@ -17,7 +17,7 @@ test('the background revokes the pass', () => {
 test('the background keeps the pass during a system dialog', async () => {
   const parentPass = createGrantedPass();
 
-  await parentPass.keepDuring(async () => parentPass.handleBackground());
+  await parentPass.keepPassDuring(async () => parentPass.handleBackground());
 
   expect(parentPass.getSnapshot()).toBe(true);
 });
@@ -25,7 +25,7 @@ test('the background keeps the pass during a system dialog', async () => {
 test('the background revokes the pass again after a system dialog has failed', async () => {
   const parentPass = createGrantedPass();
   await expect(
-    parentPass.keepDuring(() => Promise.reject(new Error('Picker failed'))),
+    parentPass.keepPassDuring(() => Promise.reject(new Error('Picker failed'))),
   ).rejects.toThrow();
 
   parentPass.handleBackground();
@@ -37,7 +37,7 @@ test('a system dialog that stays open for over 5 minutes revokes the pass', asyn
   let wallTimeMs = 0;
   const parentPass = createGrantedPass(() => wallTimeMs);
 
-  await parentPass.keepDuring(async () => (wallTimeMs += 300_001));
+  await parentPass.keepPassDuring(async () => (wallTimeMs += 300_001));
 
   expect(parentPass.getSnapshot()).toBe(false);
 });

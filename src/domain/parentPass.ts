@@ -7,10 +7,10 @@ const MAX_DIALOG_DURATION_MS = 300_000;
 export interface ParentPass extends ObservableValue<boolean> {
   grantPass: () => void;
   revokePass: () => void;
-  /** Revokes the pass, unless the cause is a dialog opened through `keepDuring`. */
+  /** Revokes the pass, unless the cause is a dialog opened through `keepPassDuring`. */
   handleBackground: () => void;
   /** Android reports a system dialog or picker as the background, which must not end the pass. */
-  keepDuring: <Result>(openSystemDialog: () => Promise<Result>) => Promise<Result>;
+  keepPassDuring: <Result>(openSystemDialog: () => Promise<Result>) => Promise<Result>;
 }
 
 export function createParentPass(getWallTimeMs: () => number): ParentPass {
@@ -25,7 +25,7 @@ export function createParentPass(getWallTimeMs: () => number): ParentPass {
     handleBackground() {
       if (openDialogCount === 0) setValue(false);
     },
-    async keepDuring(openSystemDialog) {
+    async keepPassDuring(openSystemDialog) {
       const openedAtMs = getWallTimeMs();
       openDialogCount += 1;
       try {

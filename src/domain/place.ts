@@ -36,8 +36,3 @@ const KIND_ORDER: Place['kind'][] = ['home', 'favorite', 'recent'];
 export function sortPinnedFirst(places: Place[]): Place[] {
   return KIND_ORDER.flatMap((kind) => places.filter((place) => place.kind === kind));
 }
-
-/** Typed or pasted text with single spaces between its words. Zero-width spaces count as spaces. */
-export function collapseWhitespace(text: string): string {
-  return text.replace(/[\s\u200B]+/g, ' ').trim();
-}

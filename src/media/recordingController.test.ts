@@ -1,4 +1,4 @@
-import { createMediaContext } from '../../test/settings/createStorageContext';
+import { createMediaContext } from '../../test/media/createMediaContext';
 import { MAX_RECORDING_SEC } from '../domain/voiceSet';
 import { createRecordingController, type RecordingController } from './recordingController';
 import { replaceClip } from './storedMedia';

@@ -4,7 +4,7 @@ import type { PickedPhoto, SquareCrop } from './mediaServices';
 const MIN_CROP_SIZE_PX = 200;
 const MAX_ZOOM = 4;
 
-type PhotoSize = Pick<PickedPhoto, 'width' | 'height'>;
+export type PhotoSize = Pick<PickedPhoto, 'width' | 'height'>;
 
 export function isPhotoLargeEnough(photo: PhotoSize): boolean {
   return getShortSide(photo) >= MIN_CROP_SIZE_PX;
@@ -44,42 +44,6 @@ export function zoomCrop(photo: PhotoSize, crop: SquareCrop, zoom: number): Squa
   const size = getShortSide(photo) / clamp(zoom, 1, getMaxZoom(photo));
   const inset = (crop.size - size) / 2;
   return moveCrop(photo, { ...crop, size }, inset, inset);
-}
-
-/** The midpoint of the first two touches and their distance, which is 0 for one touch. */
-export interface TouchMeasure {
-  x: number;
-  y: number;
-  distance: number;
-}
-
-/** Null without a touch. */
-export function measureTouches(
-  touches: readonly { pageX: number; pageY: number }[],
-): TouchMeasure | null {
-  const first = touches[0];
-  if (!first) return null;
-  const second = touches[1] ?? first;
-  return {
-    x: (first.pageX + second.pageX) / 2,
-    y: (first.pageY + second.pageY) / 2,
-    distance: Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY),
-  };
-}
-
-/** Makes the photo follow a drag or a pinch on a frame of `frameSize` points. */
-export function applyGesture(
-  photo: PhotoSize,
-  crop: SquareCrop,
-  { from, to }: { from: TouchMeasure; to: TouchMeasure },
-  frameSize: number,
-): SquareCrop {
-  const pinchRatio = from.distance > 0 && to.distance > 0 ? to.distance / from.distance : 1;
-  const zoomedCrop = zoomCrop(photo, crop, getZoom(photo, crop) * pinchRatio);
-  const pixelsPerPoint = zoomedCrop.size / frameSize;
-  const deltaX = (from.x - to.x) * pixelsPerPoint;
-  const deltaY = (from.y - to.y) * pixelsPerPoint;
-  return moveCrop(photo, zoomedCrop, deltaX, deltaY);
 }
 
 /**

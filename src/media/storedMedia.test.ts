@@ -1,4 +1,4 @@
-import { createMediaContext } from '../../test/settings/createStorageContext';
+import { createMediaContext } from '../../test/media/createMediaContext';
 import { MAX_PHOTO_COUNT } from '../domain/photo';
 import { DEFAULT_PREFERENCES } from '../domain/preferences';
 import type { VoiceSlot } from '../domain/voiceSet';

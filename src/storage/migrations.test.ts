@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import initSqlJs from 'sql.js';
 import { createSqlJsDatabase } from '../../dev/standIns/sqlJsDatabase';
-import { createStorageContext } from '../../test/settings/createStorageContext';
+import { createStorageContext } from '../../test/storage/createStorageContext';
 import { listEarnedCards } from './earnedCards';
 import { createGateAttempts } from './gateAttempts';
 import { migrateDatabase } from './migrations';

@@ -1,6 +1,6 @@
 import { createFakePlaceService } from '../../dev/standIns/fakePlaceService';
 import { createSimulatedDevice } from '../../dev/standIns/simulatedDevice';
-import { createStorageContext } from '../../test/settings/createStorageContext';
+import { createStorageContext } from '../../test/storage/createStorageContext';
 import { MAX_PLACE_COUNT } from '../domain/place';
 import { createQueryClient } from '../trip/backendQueries';
 import { createTripController } from '../trip/tripController';

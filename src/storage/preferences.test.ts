@@ -1,4 +1,4 @@
-import { createStorageContext } from '../../test/settings/createStorageContext';
+import { createStorageContext } from '../../test/storage/createStorageContext';
 import { loadPreferences, resetPreferenceIfEqual, savePreferences } from './preferences';
 
 test('a save changes only the given preferences', async () => {

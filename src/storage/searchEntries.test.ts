@@ -1,4 +1,4 @@
-import { createStorageContext } from '../../test/settings/createStorageContext';
+import { createStorageContext } from '../../test/storage/createStorageContext';
 import { MAX_SEARCH_ENTRY_COUNT } from '../domain/place';
 import { clearSearchEntries, listSearchEntries, saveSearchEntry } from './searchEntries';
 import type { StorageContext } from './sql';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createStorageContext } from '../../test/settings/createStorageContext';
+import { createStorageContext } from '../../test/storage/createStorageContext';
 import { runTransaction, selectRows } from './sql';
 
 const rowSchema = z.object({ value: z.number() });

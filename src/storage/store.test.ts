@@ -1,4 +1,4 @@
-import { createStorageContext } from '../../test/settings/createStorageContext';
+import { createStorageContext } from '../../test/storage/createStorageContext';
 import { DEFAULT_PREFERENCES } from '../domain/preferences';
 import { savePreferences } from './preferences';
 import { createStore } from './store';

@@ -4,7 +4,7 @@ import {
   chooseFromParentMenu,
   passGate,
   pressButton,
-  pressSwitch,
+  pressControl,
   startTimerTrip,
   startTrip,
 } from '../appActions';
@@ -36,7 +36,7 @@ test('the child can turn the music off', async () => {
   const { audioPlayer } = await renderApp();
   await startTimerTrip(10);
 
-  await pressSwitch('Music');
+  await pressControl('switch', 'Music');
 
   expect(audioPlayer.isMusicPlaying()).toBe(false);
 });

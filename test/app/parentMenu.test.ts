@@ -7,7 +7,7 @@ import {
   PARENT_MENU_HOLD_MS,
   pickPlace,
   pressButton,
-  pressSwitch,
+  pressControl,
   previewTrip,
   reportEta,
   startTimerTrip,
@@ -118,7 +118,7 @@ test('"+15 min" lengthens a timer and keeps its pieces', async () => {
 test('night mode is silent while the pieces keep coming', async () => {
   const { audioPlayer } = await renderTimerTrip();
   await openParentMenu();
-  await pressSwitch(/^Night mode/);
+  await pressControl('switch', /^Night mode/);
   await pressButton('Close');
   const earlierClipCount = audioPlayer.playedClips.length;
 
@@ -132,7 +132,7 @@ test('night mode is silent while the pieces keep coming', async () => {
 test('the voice switch silences the voice and leaves the music', async () => {
   const services = await renderTimerTrip();
   await openParentMenu();
-  await pressSwitch('Voice');
+  await pressControl('switch', 'Voice');
   await pressButton('Close');
   const earlierClips = listVoiceClips(services);
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test, type TestContext } from 'node:test';
 import type { Browser, Page } from 'playwright-core';
 import sharp from 'sharp';
-import { openRecorder, pickPhotoFile, savePhoto } from '../settings/browserSteps';
+import { openRecorder, pickPhotoFile, savePhoto } from './settingsSteps';
 import { createAppDriver, type AppDriver } from './appDriver';
 import { launchChromium } from './launchChromium';
 import { openApp } from './openApp';

@@ -6,7 +6,7 @@ import type { IllustrationName } from '../../content/illustrations';
 import { MAX_PHOTO_COUNT } from '../../domain/photo';
 import { isPhotoLargeEnough } from '../../media/squareCrop';
 import { Button } from '../Button';
-import { ProblemDialog } from './ProblemDialog';
+import { ProblemDialog } from '../ProblemDialog';
 
 const PROBLEM_ILLUSTRATIONS = {
   limitReached: 'limitReached',
@@ -27,7 +27,7 @@ export function AddPhotoButton(): ReactElement {
   const [problem, setProblem] = useState<Problem | null>(null);
 
   async function pickPhoto(): Promise<void> {
-    const photo = await parentPass.keepDuring(photoLibrary.pickPhoto);
+    const photo = await parentPass.keepPassDuring(photoLibrary.pickPhoto);
     if (!photo) return;
     if (isPhotoLargeEnough(photo)) return navigation.navigate('PhotoCrop', { photo });
     await photoLibrary.discardPhoto(photo);

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useObservable, useRuntime, useServices } from '../../appContext';
 import {
   addWrongAnswer,
-  countRemainingTries,
+  countRemainingAttempts,
   getAnswer,
   getLockoutSec,
   NO_ATTEMPTS,
@@ -44,6 +44,6 @@ export function useParentGate(): ParentGateState {
     setChallenge(pickChallenge(random.getFraction(), challenge));
   }
 
-  const remainingTryCount = attempts.wrongAnswerCount > 0 ? countRemainingTries(attempts) : null;
+  const remainingTryCount = attempts.wrongAnswerCount > 0 ? countRemainingAttempts(attempts) : null;
   return { challenge, remainingTryCount, lockoutSec, submitAnswer };
 }

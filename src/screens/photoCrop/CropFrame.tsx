@@ -2,12 +2,11 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { PUZZLE_PIECES, PUZZLE_SIZE } from '../../content/puzzlePieces';
+import { PUZZLE_SEAMS_PATH, PUZZLE_VIEW_BOX } from '../../content/puzzlePieces';
+import { applyGesture, measureTouches, type TouchMeasure } from '../../media/cropGesture';
 import type { PickedPhoto, SquareCrop } from '../../media/mediaServices';
-import { applyGesture, getZoom, measureTouches, type TouchMeasure } from '../../media/squareCrop';
+import { getZoom } from '../../media/squareCrop';
 import { colors, radii } from '../../theme';
-
-const SEAMS_PATH = PUZZLE_PIECES.map((piece) => piece.outline).join('');
 
 interface CropFrameProps {
   photo: PickedPhoto;
@@ -83,13 +82,14 @@ export function CropFrame({
           resizeMethod="none"
           style={imageStyle}
         />
-        <Svg
-          width={size}
-          height={size}
-          viewBox={`0 0 ${PUZZLE_SIZE} ${PUZZLE_SIZE}`}
-          style={StyleSheet.absoluteFill}
-        >
-          <Path d={SEAMS_PATH} stroke={colors.surface} strokeWidth={2} opacity={0.8} fill="none" />
+        <Svg width={size} height={size} viewBox={PUZZLE_VIEW_BOX} style={StyleSheet.absoluteFill}>
+          <Path
+            d={PUZZLE_SEAMS_PATH}
+            stroke={colors.surface}
+            strokeWidth={2}
+            opacity={0.8}
+            fill="none"
+          />
         </Svg>
       </View>
     </View>

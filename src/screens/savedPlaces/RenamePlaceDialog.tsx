@@ -6,7 +6,8 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ErrorText } from '../../components/ErrorText';
 import { useStoreWriter } from '../../components/useStoreWriter';
-import { collapseWhitespace, type Place } from '../../domain/place';
+import type { Place } from '../../domain/place';
+import { collapseWhitespace } from '../../domain/whitespace';
 import { renamePlace } from '../../storage/places';
 import { colors, radii, spacing } from '../../theme';
 
@@ -34,7 +35,7 @@ export function RenamePlaceDialog({ place, onClose }: RenamePlaceDialogProps): R
     const label = collapseWhitespace(text).replace(/^[, ]+/, '');
     if (label === '') return setError(t('places.nameMissing'));
     if (writeData((context) => renamePlace(context, place.id, label))) onClose();
-    // The writer's notice lies under this dialog.
+    // This dialog covers the notice that `writeData` shows.
     else setError(t('app:notices.saveFailed'));
   }
 

@@ -1,22 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRuntime, useServices, useStoredData } from '../../appContext';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { showNotice } from '../../components/NoticeHost';
-import { ProblemDialog } from '../../components/pickers/ProblemDialog';
+import { ProblemDialog } from '../../components/ProblemDialog';
 import { useStoreWriter } from '../../components/useStoreWriter';
 import type { LocationFix } from '../../domain/locationFix';
 import { isAccurateFix } from '../../domain/trip/fixes';
 import type { LocationService, Services } from '../../services';
 import { saveHome } from '../../storage/places';
-import { sizes } from '../../theme';
+import { centeredColumn } from '../../theme';
 import { getCurrentPosition } from '../../trip/currentPosition';
 
 type Problem = 'denied' | 'approximate' | 'noFix';
 
-/** Skips the coarse fixes that come first: no trip would arrive at a home that is far off. */
+/** Skips the coarse fixes that come first: an inaccurate home would prevent arrival detection. */
 function getAccuratePosition({ location, clock }: Services): Promise<LocationFix | null> {
   const watchPosition: LocationService['watchPosition'] = (listener) =>
     location.watchPosition((fix) => {
@@ -43,7 +42,7 @@ export function SaveHomeButton(): ReactElement {
   }
 
   async function locateHome(): Promise<void> {
-    const permission = await parentPass.keepDuring(services.location.requestPermission);
+    const permission = await parentPass.keepPassDuring(services.location.requestPermission);
     if (permission === 'approximate') return setProblem('approximate');
     if (permission !== 'precise') return setProblem('denied');
 
@@ -71,7 +70,7 @@ export function SaveHomeButton(): ReactElement {
         label={isLocating ? t('home.locating') : t('home.save')}
         disabled={isLocating}
         onPress={handlePress}
-        style={styles.button}
+        style={centeredColumn}
       />
       {problem && (
         <ProblemDialog
@@ -99,7 +98,3 @@ export function SaveHomeButton(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { width: '100%', maxWidth: sizes.columnWidth, alignSelf: 'center' },
-});

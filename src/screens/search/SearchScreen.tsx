@@ -9,7 +9,8 @@ import { Button } from '../../components/Button';
 import { ParentScreen } from '../../components/ParentScreen';
 import { useLayout } from '../../components/useLayout';
 import { useStoreWriter } from '../../components/useStoreWriter';
-import { collapseWhitespace, type LabelledPoint } from '../../domain/place';
+import type { LabelledPoint } from '../../domain/place';
+import { collapseWhitespace } from '../../domain/whitespace';
 import type { ScreenProps } from '../../routes';
 import { savePlace } from '../../storage/places';
 import { saveSearchEntry } from '../../storage/searchEntries';
@@ -20,7 +21,7 @@ import { usePlaceSearch } from './usePlaceSearch';
 import { useSearchFocus } from './useSearchFocus';
 
 const HERO = [
-  { source: car, width: 120, height: 90, overhang: 5 },
+  { source: car, width: 120, height: 90, bottomOverflow: 5 },
   { source: signpost, width: 52, height: 67 },
 ];
 

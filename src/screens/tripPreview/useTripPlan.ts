@@ -12,7 +12,7 @@ export type PreviewPlan = TripPlan | { status: 'denied' };
 interface TripPlanState {
   plan: PreviewPlan;
   isApproximate: boolean;
-  retry: () => void;
+  retryPlanning: () => void;
 }
 
 /** Asks for the location permission once, then keeps an estimate to `place` up to date. */
@@ -51,7 +51,7 @@ export function useTripPlan(place: Place): TripPlanState {
   return {
     plan: isGranted || permission === null ? plan : { status: 'denied' },
     isApproximate: permission === 'approximate',
-    retry: () => setAttemptCount((count) => count + 1),
+    retryPlanning: () => setAttemptCount((count) => count + 1),
   };
 }
 
@@ -64,7 +64,7 @@ function useLocationPermission(): LocationPermission | null {
   const hasAsked = permission !== null;
 
   useEffect(() => {
-    void parentPass.keepDuring(location.requestPermission).then(setPermission);
+    void parentPass.keepPassDuring(location.requestPermission).then(setPermission);
   }, [location, parentPass]);
 
   // The parent may have changed the permission in the system settings.

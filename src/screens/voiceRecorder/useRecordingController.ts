@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../appContext';
-import { useMediaContext } from '../../components/pickers/useMediaContext';
+import { useMediaContext } from '../../components/useMediaContext';
 import {
   createRecordingController,
   type RecordingController,
@@ -15,7 +15,7 @@ export function useRecordingController(): RecordingController {
       ...context,
       voiceRecorder: {
         ...context.voiceRecorder,
-        requestPermission: () => parentPass.keepDuring(context.voiceRecorder.requestPermission),
+        requestPermission: () => parentPass.keepPassDuring(context.voiceRecorder.requestPermission),
       },
     }),
   );

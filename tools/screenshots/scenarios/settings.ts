@@ -8,9 +8,8 @@ import { saveSearchEntry } from '../../../src/storage/searchEntries';
 import { saveClip } from '../../../src/storage/voiceSets';
 import type { AppDriver } from '../../../test/browser/appDriver';
 import type { Seed } from '../../../test/browser/openApp';
-import { seedPlaces } from '../../../test/seedData';
-import { openRecorder, pickPhotoFile, savePhoto } from '../../../test/settings/browserSteps';
-import { seedFavorites, seedPhotos } from '../../../test/settings/seedSettings';
+import { seedFavorites, seedPhotos, seedPlaces } from '../../../test/seedData';
+import { openRecorder, pickPhotoFile, savePhoto } from '../../../test/browser/settingsSteps';
 import type { Scenario } from '../scenario';
 import { failWrites, LONG_PLACE_NAME, loseGpsSignal, previewTrip, turnOnChildLock } from './steps';
 

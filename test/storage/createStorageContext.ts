@@ -1,13 +1,8 @@
 import initSqlJs from 'sql.js';
 import { createSqlJsDatabase } from '../../dev/standIns/sqlJsDatabase';
 import { systemClock } from '../../src/adapters/systemClock';
-import { createObservableValue } from '../../src/domain/observableValue';
-import type { AppState, Locale } from '../../src/services';
+import type { Locale } from '../../src/services';
 import { migrateDatabase } from '../../src/storage/migrations';
-import { createStore } from '../../src/storage/store';
-import { createFakeMediaFiles } from '../fakes/fakeMediaFiles';
-import { createFakePhotoLibrary } from '../fakes/fakePhotoLibrary';
-import { createFakeVoiceRecorder } from '../fakes/fakeVoiceRecorder';
 
 const sqlJs = initSqlJs();
 
@@ -24,19 +19,5 @@ export async function createStorageContext() {
     clock: { ...systemClock, getWallTimeMs: () => (wallTimeMs += 1000) },
     random: { getFraction: () => 0, createUuid: () => `uuid-${(uuidCount += 1)}` },
     locale: { languageTags: ['en'], distanceUnit: 'km', uses24HourClock: true } as Locale,
-  };
-}
-
-/** A storage context with a store and the media fakes. */
-export async function createMediaContext() {
-  const context = await createStorageContext();
-  const mediaFiles = createFakeMediaFiles();
-  return {
-    ...context,
-    mediaFiles,
-    store: createStore(context),
-    photoLibrary: createFakePhotoLibrary(mediaFiles),
-    voiceRecorder: createFakeVoiceRecorder(mediaFiles),
-    appState: createObservableValue<AppState>('active'),
   };
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MAX_PHOTO_COUNT } from '../../src/domain/photo';
 import { pressButton } from '../appActions';
-import { seedPhotos } from './seedSettings';
+import { seedPhotos } from '../seedData';
 import { addBackgroundReport, renderSettings } from './settingsActions';
 
 async function importPhoto(adjustCrop?: () => Promise<unknown>): Promise<void> {

@@ -5,8 +5,7 @@ import { listPlaces, saveHome } from '../../src/storage/places';
 import { pressButton, user } from '../appActions';
 import type { TestServices } from '../createTestServices';
 import { advanceTime } from '../renderApp';
-import { seedPlaces } from '../seedData';
-import { seedFavorites } from './seedSettings';
+import { seedFavorites, seedPlaces } from '../seedData';
 import { renderSettings } from './settingsActions';
 
 async function renderPlaces(prepare?: (services: TestServices) => void): Promise<TestServices> {

@@ -2,13 +2,19 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createI18n } from '../../src/i18n/createI18n';
 import { loadPreferences } from '../../src/storage/preferences';
 import { listSearchEntries, saveSearchEntry } from '../../src/storage/searchEntries';
-import { chooseFromParentMenu, pressButton, previewTrip, startTrip } from '../appActions';
+import {
+  chooseFromParentMenu,
+  pressButton,
+  pressControl,
+  previewTrip,
+  startTrip,
+} from '../appActions';
 import { listVoiceClips } from '../appQueries';
 import type { TestServices } from '../createTestServices';
 import { advanceTime, relaunchApp, renderApp } from '../renderApp';
 import { seedCards, seedPlaces } from '../seedData';
 import { solveGateSum } from '../solveGateSum';
-import { openSettings, pressControl, renderSettings } from './settingsActions';
+import { openSettings, renderSettings } from './settingsActions';
 
 function countAllRows({ database }: TestServices): number {
   return database

@@ -1,4 +1,4 @@
-import type { AppDriver } from '../browser/appDriver';
+import type { AppDriver } from './appDriver';
 
 /** From Settings: answers the photo picker with a file. */
 export async function pickPhotoFile(app: AppDriver, buffer: Buffer): Promise<void> {

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { loadCustomVoiceSet, saveClip } from '../../src/storage/voiceSets';
-import { pressButton } from '../appActions';
+import { pressButton, pressControl } from '../appActions';
 import { listVoiceClips } from '../appQueries';
 import type { TestServices } from '../createTestServices';
 import { advanceTime } from '../renderApp';
-import { addBackgroundReport, pressControl, renderSettings } from './settingsActions';
+import { addBackgroundReport, renderSettings } from './settingsActions';
 
 const OLD_CLIP = { path: 'old.wav', durationSec: 6 };
 

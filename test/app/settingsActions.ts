@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { passGate, pressButton, user } from '../appActions';
+import { passGate, pressButton } from '../appActions';
 import type { TestServices } from '../createTestServices';
-import { advanceTime, renderApp } from '../renderApp';
+import { renderApp } from '../renderApp';
 
 /** Launches the app, and opens Settings through the gate. */
 export async function renderSettings(
@@ -15,11 +14,6 @@ export async function renderSettings(
 export async function openSettings(): Promise<void> {
   await pressButton('Settings');
   await passGate();
-}
-
-export async function pressControl(role: 'radio' | 'switch', name: string): Promise<void> {
-  await user.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
 }
 
 /** Android reports the background while `openDialog` shows a system dialog. */

@@ -2,7 +2,7 @@ import { NitroSQLite } from 'react-native-nitro-sqlite';
 import { DATABASE_NAME } from '../../src/adapters/database';
 
 /** The native connection outlives a JavaScript reload, after which `open` would throw. */
-export function closeLeftoverDatabase(): void {
+export function closeStaleConnection(): void {
   try {
     NitroSQLite.native.close(DATABASE_NAME);
   } catch {
