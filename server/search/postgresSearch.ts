@@ -8,7 +8,7 @@ import { formatResults } from './formatResults';
 import { parseQuery, type Query } from './parseQuery';
 import { rankCandidates, type RankedCandidate } from './rankCandidates';
 
-const SUFFICIENT_MATCH_COUNT = 10;
+const MIN_CONVINCING_SCORE = -0.7;
 const MAX_CONVINCING_COST = 0.7;
 const MIN_AMBIGUOUS_WORD_LENGTH = 5;
 const MIN_LONG_QUERY_WORD_COUNT = 4;
@@ -26,16 +26,13 @@ function listRelaxedIndexSets({ requiredIndexes }: Query): number[][] {
   );
 }
 
-/** A mistyped word can match a few names by accident, but several words together rarely do. */
-function isTypoLikely({ words }: Query, literalMatches: RankedCandidate[]): boolean {
-  const [bestMatch] = literalMatches;
-  if (!bestMatch || bestMatch.match.cost > MAX_CONVINCING_COST) {
+/** A mistyped word can match a poor or distant name by accident. Several words rarely do. */
+function isTypoLikely({ words }: Query, bestLiteral: RankedCandidate | undefined): boolean {
+  if (!bestLiteral || bestLiteral.match.cost > MAX_CONVINCING_COST) {
     return true;
   }
   const isOneLongWord = words.length === 1 && words.join('').length >= MIN_AMBIGUOUS_WORD_LENGTH;
-  return (
-    isOneLongWord && !bestMatch.match.isExact && literalMatches.length < SUFFICIENT_MATCH_COUNT
-  );
+  return isOneLongWord && !bestLiteral.match.isExact && bestLiteral.score < MIN_CONVINCING_SCORE;
 }
 
 /** Searches for the text as typed, then with typos corrected, then with a word left out. */
@@ -60,7 +57,7 @@ async function findMatches(pool: Pool, { text, focus }: SearchRequest): Promise<
     return [];
   }
   const literalMatches = await findCompleteMatches(query);
-  if (!isTypoLikely(query, literalMatches)) {
+  if (!isTypoLikely(query, literalMatches[0])) {
     return literalMatches;
   }
 
