@@ -40,7 +40,7 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 } as const;
 const TRIP_SCREENS = ['Journey', 'Arrival'];
-const CHILD_SCREENS = [...TRIP_SCREENS, 'Home', 'Album'];
+const UNGUARDED_SCREENS = [...TRIP_SCREENS, 'Home', 'Album'];
 
 /** `isRecovering` is true when this mount follows a render error. */
 export function Navigation({ isRecovering }: { isRecovering: boolean }): ReactElement {
@@ -58,7 +58,7 @@ export function Navigation({ isRecovering }: { isRecovering: boolean }): ReactEl
     const screenName = navigationRef.getCurrentRoute()?.name ?? initialRouteName;
     setCurrentScreenName(screenName);
     soundController.setChildScreenVisible(TRIP_SCREENS.includes(screenName));
-    if (CHILD_SCREENS.includes(screenName)) parentPass.revokePass();
+    if (UNGUARDED_SCREENS.includes(screenName)) parentPass.revokePass();
   }
 
   return (

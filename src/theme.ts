@@ -84,8 +84,16 @@ export const sizes = {
   childTarget: 64,
   primaryButton: 68,
   parentCorner: 72,
+  badge: 44,
   edge: 4,
   primaryEdge: 6,
   columnWidth: 560,
   twoColumnWidth: 1000,
+} as const;
+
+/** The style of content that fills a phone's width, and is centred on a wider screen. */
+export const centeredColumn = {
+  width: '100%',
+  maxWidth: sizes.columnWidth,
+  alignSelf: 'center',
 } as const;

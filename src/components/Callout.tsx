@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tints, type Tint } from '../theme';
+import { colors, radii, sizes, spacing, tints, type Tint } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useLayout } from './useLayout';
@@ -35,8 +35,8 @@ export function Callout({ icon, tint, title, message, children }: CalloutProps):
 const styles = StyleSheet.create({
   callout: { flexDirection: 'row', gap: spacing.m, padding: spacing.l, borderRadius: radii.panel },
   badge: {
-    width: 44,
-    height: 44,
+    width: sizes.badge,
+    height: sizes.badge,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

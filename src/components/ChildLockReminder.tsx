@@ -7,16 +7,16 @@ import { spacing } from '../theme';
 import { Callout } from './Callout';
 import { TextLink } from './TextLink';
 
-/** What a parent should know before handing the phone over: the child lock and the parent menu. */
+/** The child lock status and how to open the parent menu, shown before a trip starts. */
 export function ChildLockReminder(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { childLock, system } = useServices();
-  const isLocked = useObservable(childLock);
+  const isChildLockOn = useObservable(childLock);
 
   return (
     <>
-      {isLocked ? (
+      {isChildLockOn ? (
         <Callout
           icon="lock"
           tint="green"

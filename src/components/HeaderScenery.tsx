@@ -12,13 +12,13 @@ const HILLS_HEIGHT = 120;
 /** How far the grass continues behind the screen's first panel. */
 const PANEL_OVERLAP = 40;
 
-/** A picture that stands on the first panel, with its size on an ordinary phone. */
+/** A picture above the first panel, with its size in points at scale 1. */
 export interface HeroPicture {
   source: ImageRequireSource;
   width: number;
   height: number;
   /** How far its bottom reaches over the panel's top edge. */
-  overhang?: number;
+  bottomOverflow?: number;
 }
 
 /** The hills under a parent screen's title. With `hero`, the next element overlaps the grass. */
@@ -28,7 +28,7 @@ export function HeaderScenery({ hero }: { hero?: HeroPicture[] }): ReactElement 
   if (!hero || isShort) {
     const hillsHeight = Math.max(64, (width / HILLS_WIDTH) * HILLS_HEIGHT);
     return (
-      <View style={[styles.scenery, styles.low, { height: isShort ? 16 : hillsHeight }]}>
+      <View style={[styles.scenery, styles.withoutHero, { height: isShort ? 16 : hillsHeight }]}>
         {!isShort && <SkyGradient />}
         {!isShort && <Hills height={hillsHeight} />}
         <PageCurve />
@@ -39,10 +39,10 @@ export function HeaderScenery({ hero }: { hero?: HeroPicture[] }): ReactElement 
   const phoneScale = height < 700 ? 0.7 : 1;
   const scale = isTablet ? 1.3 : phoneScale;
   const heroHeight =
-    Math.max(...hero.map((picture) => picture.height - (picture.overhang ?? 0))) * scale;
+    Math.max(...hero.map((picture) => picture.height - (picture.bottomOverflow ?? 0))) * scale;
   return (
     <>
-      <View style={[styles.scenery, styles.tall, { height: heroHeight + PANEL_OVERLAP }]}>
+      <View style={[styles.scenery, styles.withHero, { height: heroHeight + PANEL_OVERLAP }]}>
         <SkyGradient />
         <Hills height={Math.max(heroHeight, (width / HILLS_WIDTH) * HILLS_HEIGHT)} />
         <View style={styles.grass} />
@@ -55,7 +55,7 @@ export function HeaderScenery({ hero }: { hero?: HeroPicture[] }): ReactElement 
             source={picture.source}
             width={picture.width * scale}
             height={picture.height * scale}
-            style={{ marginBottom: -(picture.overhang ?? 0) * scale }}
+            style={{ marginBottom: -(picture.bottomOverflow ?? 0) * scale }}
           />
         ))}
       </View>
@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.sky,
   },
-  low: { marginBottom: 8 },
-  tall: { marginBottom: -PANEL_OVERLAP },
+  withoutHero: { marginBottom: 8 },
+  withHero: { marginBottom: -PANEL_OVERLAP },
   grass: {
     alignSelf: 'stretch',
     height: PANEL_OVERLAP - 8,

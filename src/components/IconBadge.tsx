@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, tints, type Tint } from '../theme';
+import { radii, sizes, tints, type Tint } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 export function IconBadge({ icon, tint }: { icon: IconName; tint: Tint }): ReactElement {
@@ -13,8 +13,8 @@ export function IconBadge({ icon, tint }: { icon: IconName; tint: Tint }): React
 
 const styles = StyleSheet.create({
   badge: {
-    width: 44,
-    height: 44,
+    width: sizes.badge,
+    height: sizes.badge,
     borderRadius: radii.thumbnail,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../theme';
+import { centeredColumn, colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { HeaderScenery, type HeroPicture } from './HeaderScenery';
 import { IconButton } from './IconButton';
@@ -12,7 +12,7 @@ export interface ParentScreenProps {
   title: string;
   /** Shown in place of the title. */
   titleControl?: ReactNode;
-  /** Pictures that stand on the first child, which should then be a panel. */
+  /** Pictures above the first child, which should then be a panel. */
   hero?: HeroPicture[];
   /** The main action. It stays in view, except where that would leave too little room to scroll. */
   footer?: ReactNode;
@@ -37,11 +37,10 @@ export function ParentScreen({
 }: ParentScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { insets, isShort, isNarrow, isLargeText, isTablet } = useLayout();
-  const margin = isNarrow ? spacing.m : spacing.margin;
+  const { insets, pageMargin, isShort, isNarrow, isLargeText, isTablet } = useLayout();
   const horizontalPadding = {
-    paddingLeft: insets.left + margin,
-    paddingRight: insets.right + margin,
+    paddingLeft: insets.left + pageMargin,
+    paddingRight: insets.right + pageMargin,
   };
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.m) };
   const maxWidth = isFullWidth ? sizes.twoColumnWidth : sizes.columnWidth;
@@ -117,9 +116,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.s,
   },
   footer: {
-    width: '100%',
-    maxWidth: sizes.columnWidth,
-    alignSelf: 'center',
+    ...centeredColumn,
     gap: spacing.s,
     paddingTop: spacing.s,
   },

@@ -3,14 +3,14 @@ import { Pressable, type AccessibilityProps, type StyleProp, type ViewStyle } fr
 import { useServices } from '../appContext';
 import { RaisedSurface, type SurfaceAppearance } from './RaisedSurface';
 
-interface RaisedPressableProps extends SurfaceAppearance, AccessibilityProps {
+export interface RaisedPressableProps extends SurfaceAppearance, AccessibilityProps {
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The base of every button: it sinks onto its edge, and gives haptic feedback. */
+/** The base of every button: a `RaisedSurface` with a pressed state and haptic feedback. */
 export function RaisedPressable({
   onPress,
   disabled = false,

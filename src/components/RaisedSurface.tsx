@@ -22,7 +22,7 @@ interface RaisedSurfaceProps extends SurfaceAppearance {
   children?: ReactNode;
 }
 
-/** A face above a solid lower edge, onto which it sinks while pressed. */
+/** A face above a solid lower edge. While `isPressed`, the face moves down by `edgeHeight`. */
 export function RaisedSurface({
   color = colors.surface,
   edgeColor = colors.surfaceEdge,

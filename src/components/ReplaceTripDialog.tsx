@@ -18,7 +18,7 @@ export function ReplaceTripDialog({
 }: ReplaceTripDialogProps): ReactElement {
   const { t } = useTranslation();
   const resetNavigation = useResetNavigation();
-  const textKey = hasArrived ? 'waitingCard' : 'replaceTrip';
+  const textKey = hasArrived ? 'unflippedCard' : 'replaceTrip';
 
   return (
     <ConfirmDialog
@@ -32,7 +32,7 @@ export function ReplaceTripDialog({
         <Button
           variant="secondary"
           icon="star"
-          label={t('waitingCard.open')}
+          label={t('unflippedCard.open')}
           onPress={() => resetNavigation('Arrival')}
         />
       )}

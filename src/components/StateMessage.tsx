@@ -19,7 +19,7 @@ export interface StateMessageProps {
   children?: ReactNode;
 }
 
-/** An empty, error or denied state: a character, a kind sentence and a next step. */
+/** An empty, error or denied state: an illustration, a message and the next action. */
 export function StateMessage({
   illustration,
   title,

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 const BLOCK_DURATION_MS = 350;
 
 /**
- * Takes all touches for a moment after it mounts, so that the second tap of a double tap does not
- * press whatever has appeared under the finger. Give it a new `key` for each change of screen.
+ * Intercepts all touches for 350 ms after it mounts, so that the second tap of a double tap does
+ * not press whatever has appeared under the finger. Give it a new `key` for each change of screen.
  */
 export function TouchBlocker(): ReactElement | null {
   const [isBlocking, setIsBlocking] = useState(true);
@@ -16,5 +16,7 @@ export function TouchBlocker(): ReactElement | null {
   }, []);
 
   // React Native would remove an empty view that is collapsable.
-  return isBlocking ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isBlocking ? (
+    <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
 }

@@ -43,7 +43,7 @@ export function TripSetupScreen({
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openJourney(actionName: keyof TripActions): void {
-    // Journey ends the pass, so a second tap during the cross-fade finds none.
+    // Journey revokes the pass, so a second tap during the cross-fade finds none.
     if (!actions || !parentPass.getSnapshot()) return;
     setIsConfirming(false);
     if (placeId !== null) writeData((context) => markPlaceUsed(context, placeId));
@@ -68,7 +68,7 @@ export function TripSetupScreen({
         />
         <Button
           variant="secondary"
-          label={t('preview.freshPuzzle')}
+          label={t('preview.newPuzzle')}
           disabled={!actions}
           onPress={() => openJourney('startTrip')}
         />

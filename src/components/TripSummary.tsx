@@ -38,8 +38,8 @@ export function TripSummary({ durationSec }: { durationSec: number }): ReactElem
   ];
   // The three figures share a row, so longer ones take a smaller style.
   const characterCount = figures.map(({ value }) => value).join('').length;
-  const roomyVariant = characterCount <= 21 ? 'figure' : 'section';
-  const valueVariant = isNarrow || characterCount > 26 ? 'caption' : roomyVariant;
+  const regularVariant = characterCount <= 21 ? 'figure' : 'section';
+  const valueVariant = isNarrow || characterCount > 26 ? 'caption' : regularVariant;
 
   return (
     <View style={styles.summary}>

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 const IDLE_TIMEOUT_MS = 45_000;
 
 /**
- * Calls `onIdle` after 45 s without a call of the returned function. It gives the puzzle back to a
- * child who is left with the gate or the parent menu.
+ * Calls `onIdle` after 45 s without a call of the returned function. It closes a gate or a parent
+ * menu that was left open over Journey.
  */
 export function useIdleTimeout(onIdle: () => void, isEnabled = true): () => void {
   const [activityCount, setActivityCount] = useState(0);

@@ -3,6 +3,7 @@ import type { ImageSourcePropType } from 'react-native';
 import { useServices, useStoredData } from '../appContext';
 import { getPuzzle } from '../content/puzzles';
 import { VOICE_AVATARS } from '../content/voiceAvatars';
+import { resolveBuiltInVoiceId } from '../content/voices';
 
 interface Selection {
   name: string;
@@ -25,7 +26,7 @@ export function useSelectedVoice(): Selection {
   const { t } = useTranslation('content');
   const { preferences, customVoiceSet } = useStoredData();
 
-  const builtInVoiceId = preferences.voiceSetId === 'bear' ? 'bear' : 'bunny';
+  const builtInVoiceId = resolveBuiltInVoiceId(preferences.voiceSetId);
   const voiceId = preferences.voiceSetId === customVoiceSet?.id ? 'custom' : builtInVoiceId;
   return { name: t(`voices.${voiceId}`), image: VOICE_AVATARS[voiceId] };
 }

@@ -1,4 +1,5 @@
 import crash from '../../assets/images/states/crash.webp';
+import deletion from '../../assets/images/states/deletion.webp';
 import emergencyCall from '../../assets/images/states/emergency-call.webp';
 import endTrip from '../../assets/images/states/end-trip.webp';
 import limitReached from '../../assets/images/states/limit-reached.webp';
@@ -13,7 +14,6 @@ import photoError from '../../assets/images/states/photo-error.webp';
 import privacy from '../../assets/images/states/privacy.webp';
 import searchPrompt from '../../assets/images/states/search-prompt.webp';
 import serverError from '../../assets/images/states/server-error.webp';
-import tidyUp from '../../assets/images/states/tidy-up.webp';
 import tooClose from '../../assets/images/states/too-close.webp';
 
 export const ILLUSTRATION_ASPECT_RATIO = 240 / 160;
@@ -21,6 +21,7 @@ export const ILLUSTRATION_ASPECT_RATIO = 240 / 160;
 /** The pictures of empty, error and denied states. */
 export const ILLUSTRATIONS = {
   crash,
+  deletion,
   emergencyCall,
   endTrip,
   limitReached,
@@ -35,7 +36,6 @@ export const ILLUSTRATIONS = {
   privacy,
   searchPrompt,
   serverError,
-  tidyUp,
   tooClose,
 };
 

@@ -72,3 +72,8 @@ export const PUZZLE_PIECES: PuzzlePiece[] = [
 ];
 
 export const PUZZLE_VIEW_BOX = `0 0 ${PUZZLE_SIZE} ${PUZZLE_SIZE}`;
+
+/** The outlines of all pieces as one SVG path. */
+export const PUZZLE_SEAMS_PATH = PUZZLE_PIECES.map(({ outline }) => outline).join('');
+
+export const PUZZLE_SEAM_WIDTH = 1.75;

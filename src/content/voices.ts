@@ -1,3 +1,4 @@
+import { DEFAULT_PREFERENCES } from '../domain/preferences';
 import type { voice } from '../i18n/en/voice';
 
 export const BUILT_IN_VOICE_IDS = ['bunny', 'bear'] as const;
@@ -20,4 +21,9 @@ export type VoiceLine =
 
 export function getClipName({ key, count }: VoiceLine): string {
   return count === undefined ? key : `${key}${count}`;
+}
+
+/** A custom or deleted voice set falls back to the default voice. */
+export function resolveBuiltInVoiceId(voiceSetId: string): BuiltInVoiceId {
+  return BUILT_IN_VOICE_IDS.find((id) => id === voiceSetId) ?? DEFAULT_PREFERENCES.voiceSetId;
 }

@@ -14,7 +14,7 @@ function isLanguage(code: string | undefined): code is Language {
   return code !== undefined && code in resources;
 }
 
-/** Uses the first of `languageTags` that the app speaks, or English. */
+/** Uses the first of `languageTags` that the app supports, or English. */
 export function createI18n(languageTags: string[]): I18n {
   const i18n = createInstance();
   void i18n.init({

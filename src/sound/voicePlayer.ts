@@ -1,6 +1,5 @@
-import { BUILT_IN_VOICE_IDS, type BuiltInVoiceId, type VoiceLine } from '../content/voices';
+import { resolveBuiltInVoiceId, type VoiceLine } from '../content/voices';
 import { createObservableValue, type ObservableValue } from '../domain/observableValue';
-import { DEFAULT_PREFERENCES } from '../domain/preferences';
 import { VOICE_SLOTS, type CustomVoiceSet, type RecordedClip } from '../domain/voiceSet';
 import type { Services } from '../services';
 import type { StoredData } from '../storage/store';
@@ -18,11 +17,6 @@ export interface VoicePlayer {
   playSample: (voiceSetId: string, signal: AbortSignal) => Promise<void>;
   playRecording: (path: string, signal: AbortSignal) => Promise<void>;
   stopVoice: () => void;
-}
-
-/** A custom or deleted voice set falls back to the default voice. */
-function resolveBuiltInVoiceId(voiceSetId: string): BuiltInVoiceId {
-  return BUILT_IN_VOICE_IDS.find((id) => id === voiceSetId) ?? DEFAULT_PREFERENCES.voiceSetId;
 }
 
 export function createVoicePlayer(
@@ -63,12 +57,12 @@ export function createVoicePlayer(
       try {
         return await audioPlayer.playClip({ path: clip.path }, signal);
       } catch (error) {
-        logger.logWarning('A recorded clip is unreadable; the built-in voice replaces it.', error);
+        logger.logWarning(`Failed to play ${clip.path}; falling back to the built-in voice`, error);
       }
     }
     await builtInSpeaker
       .speakLines(resolveBuiltInVoiceId(voiceSetId), lines, signal)
-      .catch((error: unknown) => logger.logWarning('A bundled clip failed to play.', error));
+      .catch((error: unknown) => logger.logWarning('Failed to play a bundled clip', error));
   }
 
   return {

@@ -49,7 +49,7 @@ export const ICON_NAMES = {
     'signpost',
     'speaker-high',
     'speaker-low',
-    'speaker-slash',
+
     'star',
     'stop',
     'stop-circle',

@@ -5,14 +5,10 @@ import { BACKGROUNDS, getBackground } from '../../content/backgrounds';
 import { BackgroundThumbnail } from '../BackgroundThumbnail';
 import { useStoreWriter } from '../useStoreWriter';
 import { ChoiceGrid } from './ChoiceGrid';
-import { ChoiceTile, type PickerSize } from './ChoiceTile';
+import { ChoiceTile } from './ChoiceTile';
+import type { PickerProps } from './pickerProps';
 
-interface BackgroundPickerProps {
-  size: PickerSize;
-  columnCount: number;
-}
-
-export function BackgroundPicker({ size, columnCount }: BackgroundPickerProps): ReactElement {
+export function BackgroundPicker({ size, columnCount }: PickerProps): ReactElement {
   const { t } = useTranslation(['settings', 'content']);
   const { updatePreferences } = useStoreWriter();
   const selectedBackground = getBackground(useStoredData().preferences.backgroundId);

@@ -1,12 +1,10 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import type { PickerSize } from './ChoiceTile';
+import type { PickerProps } from './pickerProps';
 
-interface ChoiceGridProps {
+interface ChoiceGridProps extends PickerProps {
   label: string;
-  columnCount: number;
-  size: PickerSize;
   /** `ChoiceTile`s, of which one is selected. */
   children: ReactNode;
 }

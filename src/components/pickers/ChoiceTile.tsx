@@ -5,9 +5,7 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { RaisedPressable } from '../RaisedPressable';
 import { useLayout } from '../useLayout';
-
-/** `large` is for a parent and a child choosing together. */
-export type PickerSize = 'compact' | 'large';
+import type { PickerSize } from './pickerProps';
 
 const BORDER_WIDTH = 3;
 

@@ -1,28 +1,25 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStoredData } from '../../appContext';
+import { useServices, useStoredData } from '../../appContext';
 import { getPuzzle, PUZZLES } from '../../content/puzzles';
 import type { Photo } from '../../domain/photo';
 import { removePhoto } from '../../media/storedMedia';
-import { sizes, spacing } from '../../theme';
+import { centeredColumn, spacing } from '../../theme';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Picture } from '../Picture';
+import { useFailureReporter } from '../useFailureReporter';
+import { useMediaContext } from '../useMediaContext';
 import { useStoreWriter } from '../useStoreWriter';
 import { AddPhotoButton } from './AddPhotoButton';
 import { ChoiceGrid } from './ChoiceGrid';
-import { ChoiceTile, type PickerSize } from './ChoiceTile';
-import { useFailureReporter, useMediaContext } from './useMediaContext';
+import { ChoiceTile } from './ChoiceTile';
+import type { PickerProps } from './pickerProps';
 
-interface PuzzlePickerProps {
-  size: PickerSize;
-  columnCount: number;
-}
-
-export function PuzzlePicker({ size, columnCount }: PuzzlePickerProps): ReactElement {
+export function PuzzlePicker({ size, columnCount }: PickerProps): ReactElement {
   const { t } = useTranslation(['settings', 'content']);
-  const { mediaFiles } = useMediaContext();
+  const { mediaFiles } = useServices();
   const { preferences, photos } = useStoredData();
   const { updatePreferences } = useStoreWriter();
 
@@ -82,7 +79,7 @@ function DeletePhotoButton({ photo }: { photo: Photo }): ReactElement {
       />
       {isConfirming && (
         <ConfirmDialog
-          illustration="tidyUp"
+          illustration="deletion"
           title={t('photos.deleteTitle')}
           message={t('photos.deleteMessage')}
           confirmLabel={t('delete')}
@@ -96,5 +93,5 @@ function DeletePhotoButton({ photo }: { photo: Photo }): ReactElement {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.m },
-  actions: { width: '100%', maxWidth: sizes.columnWidth, alignSelf: 'center', gap: spacing.s },
+  actions: { ...centeredColumn, gap: spacing.s },
 });

@@ -14,20 +14,16 @@ import { Icon } from '../Icon';
 import { Picture } from '../Picture';
 import { RaisedPressable } from '../RaisedPressable';
 import { useLayout } from '../useLayout';
+import { usePreviewPlayer } from '../usePreviewPlayer';
 import { useStoreWriter } from '../useStoreWriter';
 import { ChoiceGrid } from './ChoiceGrid';
-import { ChoiceTile, type PickerSize } from './ChoiceTile';
-import { usePreviewPlayer } from './usePreviewPlayer';
+import { ChoiceTile } from './ChoiceTile';
+import type { PickerProps, PickerSize } from './pickerProps';
 
 const VOICE_KEYS = [...BUILT_IN_VOICE_IDS, 'custom'] as const;
 
-interface VoicePickerProps {
-  size: PickerSize;
-  columnCount: number;
-}
-
 /** A tap selects a voice and plays a sample of it. */
-export function VoicePicker({ size, columnCount }: VoicePickerProps): ReactElement {
+export function VoicePicker({ size, columnCount }: PickerProps): ReactElement {
   const { t, i18n } = useTranslation(['settings', 'content']);
   const navigation = useNavigation();
   const { soundController } = useRuntime();

@@ -11,14 +11,13 @@ import { colors, radii, sizes, spacing } from '../../theme';
 
 export const SCALLOP_RADIUS = 15;
 
-/** An awning with the way home and the number of cards. Its scallops hang over the list. */
+/** The title bar, with the Home button and `cardCount`. Its scalloped edge overlaps the list. */
 export function AlbumHeader({ cardCount }: { cardCount: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, insets, isShort, isNarrow } = useLayout();
+  const { width, insets, pageMargin, isShort, isNarrow } = useLayout();
   const scallopCount = Math.round(width / (2 * SCALLOP_RADIUS));
   const scallop = `a${SCALLOP_RADIUS} ${SCALLOP_RADIUS} 0 0 0 ${width / scallopCount} 0`;
-  const margin = isNarrow ? spacing.m : spacing.margin;
 
   return (
     <View style={styles.header}>
@@ -26,7 +25,7 @@ export function AlbumHeader({ cardCount }: { cardCount: number }): ReactElement 
         style={[
           styles.bar,
           { paddingTop: insets.top + spacing.s, paddingBottom: isShort ? 0 : spacing.xs },
-          { paddingLeft: insets.left + margin, paddingRight: insets.right + margin },
+          { paddingLeft: insets.left + pageMargin, paddingRight: insets.right + pageMargin },
         ]}
       >
         <IconButton

@@ -4,7 +4,7 @@ import { useServices } from '../../appContext';
 import { listEarnedCards, type EarnedCard } from '../../storage/earnedCards';
 import { colors } from '../../theme';
 import { AlbumHeader } from './AlbumHeader';
-import { CardCloseUp } from './CardCloseUp';
+import { CardDetail } from './CardDetail';
 import { CardGrid } from './CardGrid';
 import { EmptyAlbum } from './EmptyAlbum';
 
@@ -19,7 +19,7 @@ export function AlbumScreen(): ReactElement {
         <AlbumHeader cardCount={cards.length} />
         {cards.length === 0 ? <EmptyAlbum /> : <CardGrid cards={cards} onOpen={setOpenCard} />}
       </View>
-      {openCard && <CardCloseUp card={openCard} onClose={() => setOpenCard(null)} />}
+      {openCard && <CardDetail card={openCard} onClose={() => setOpenCard(null)} />}
     </View>
   );
 }

@@ -11,9 +11,9 @@ import { colors, radii, spacing } from '../../theme';
 import { SCALLOP_RADIUS } from './AlbumHeader';
 
 const GAP = spacing.l;
-/** Cards lean a little, like stickers placed by hand. */
-const TILTS_DEG = [-1.2, 1, 0.8, -0.9, -0.6];
-const NEXT_CARD = { id: 'next' } as const;
+
+const ROTATIONS_DEG = [-1.2, 1, 0.8, -0.9, -0.6];
+const PLACEHOLDER_ITEM = { id: 'next' } as const;
 
 export function CardGrid({
   cards,
@@ -42,7 +42,7 @@ export function CardGrid({
           date,
         })}
         onPress={() => onOpen(card)}
-        style={{ transform: [{ rotate: `${TILTS_DEG[index % TILTS_DEG.length]}deg` }] }}
+        style={{ transform: [{ rotate: `${ROTATIONS_DEG[index % ROTATIONS_DEG.length]}deg` }] }}
       >
         {({ pressed }) => (
           <RewardCard
@@ -56,8 +56,8 @@ export function CardGrid({
     );
   }
 
-  const nextCardSlot = (
-    <View aria-hidden style={[styles.nextCard, { width: cardWidth, height: cardHeight }]}>
+  const placeholder = (
+    <View aria-hidden style={[styles.placeholder, { width: cardWidth, height: cardHeight }]}>
       <AppText variant="wordmark" color={colors.surfaceMutedEdge}>
         ?
       </AppText>
@@ -68,13 +68,13 @@ export function CardGrid({
     <FlatList
       // FlatList cannot change its column count while it is mounted.
       key={columnCount}
-      data={[...cards, NEXT_CARD]}
+      data={[...cards, PLACEHOLDER_ITEM]}
       numColumns={columnCount}
       initialNumToRender={4}
       windowSize={5}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) =>
-        'rewardCardId' in item ? renderCard(item, index) : nextCardSlot
+        'rewardCardId' in item ? renderCard(item, index) : placeholder
       }
       columnWrapperStyle={styles.row}
       contentContainerStyle={{
@@ -88,7 +88,7 @@ export function CardGrid({
 
 const styles = StyleSheet.create({
   row: { gap: GAP, paddingBottom: GAP },
-  nextCard: {
+  placeholder: {
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

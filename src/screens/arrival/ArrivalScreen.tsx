@@ -13,8 +13,8 @@ import { useEasedValue } from '../../components/useEasedValue';
 import { useLayout } from '../../components/useLayout';
 import { useResetNavigation } from '../../components/useResetNavigation';
 import { colors, sizes, spacing } from '../../theme';
+import { ArrivalBackdrop } from './ArrivalBackdrop';
 import { FACE_DOWN_CARD_HEIGHT, getArrivalLayout } from './arrivalLayout';
-import { Celebration } from './Celebration';
 import { Confetti } from './Confetti';
 import { FinishedPuzzle } from './FinishedPuzzle';
 import { FlippingCard } from './FlippingCard';
@@ -25,12 +25,12 @@ export function ArrivalScreen(): ReactElement {
   const { tripController, soundController } = useRuntime();
   const { isReduceMotionEnabled } = useAccessibility();
   const resetNavigation = useResetNavigation();
-  const { picture, stage, scale, revealedCardHeight } = getArrivalLayout(useLayout());
+  const { picture, cardColumn, scale, revealedCardHeight } = getArrivalLayout(useLayout());
   // Read once, so that the card stays in view while this screen fades out after "Done".
   const [trip] = useState(tripController.getSnapshot);
   const [isFlipped, setIsFlipped] = useState(trip?.isCardFlipped ?? false);
   const isNightMode = trip?.isNightMode ?? false;
-  const friendSize = { width: 108 * scale, height: 144 * scale };
+  const characterSize = { width: 108 * scale, height: 144 * scale };
   const doneOpacity = useEasedValue(isFlipped ? 1 : 0, { durationMs: 500 });
   useBackButton();
 
@@ -52,13 +52,13 @@ export function ArrivalScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <Celebration />
+      <ArrivalBackdrop />
       <FinishedPuzzle {...picture} />
-      <View style={[styles.stage, stage]}>
+      <View style={[styles.cardColumn, cardColumn]}>
         <View style={styles.cardRow}>
-          <View style={[styles.friends, { width: 384 * scale }]}>
-            <Picture source={bear} {...friendSize} />
-            <Picture source={bunny} {...friendSize} />
+          <View style={[styles.characters, { width: 384 * scale }]}>
+            <Picture source={bear} {...characterSize} />
+            <Picture source={bunny} {...characterSize} />
           </View>
           {trip?.rewardCardId && (
             <FlippingCard
@@ -70,7 +70,7 @@ export function ArrivalScreen(): ReactElement {
             />
           )}
         </View>
-        {/* It appears with the card's face, so that a stray tap cannot skip the surprise. */}
+        {/* It appears with the card's face, so that an accidental tap cannot skip the flip. */}
         <Animated.View style={[styles.doneRow, { opacity: doneOpacity }]}>
           {isFlipped && (
             <RaisedPressable
@@ -96,9 +96,9 @@ export function ArrivalScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  stage: { position: 'absolute', alignItems: 'center', gap: spacing.l },
+  cardColumn: { position: 'absolute', alignItems: 'center', gap: spacing.l },
   cardRow: { alignSelf: 'stretch', alignItems: 'center' },
-  friends: {
+  characters: {
     position: 'absolute',
     bottom: -spacing.s,
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { useLayout } from '../../components/useLayout';
 import { colors } from '../../theme';
 
 const DURATION_MS = 3000;
-const FLAKE_COLORS = [
+const PARTICLE_COLORS = [
   colors.coral,
   colors.teal,
   colors.violet,
@@ -13,14 +13,14 @@ const FLAKE_COLORS = [
   colors.pink,
 ];
 
-// Multiples of irrational numbers spread the flakes evenly without a visible pattern.
-const FLAKES = Array.from({ length: 42 }, (_, index) => ({
+// Multiples of irrational numbers spread the particles evenly without a visible pattern.
+const PARTICLES = Array.from({ length: 42 }, (_, index) => ({
   leftFraction: (index * 0.618) % 1,
   startFraction: 0.4 * ((index * 0.414) % 1),
-  drift: 80 * (((index * 0.732) % 1) - 0.5),
-  turnDeg: (index % 2 === 0 ? 1 : -1) * (240 + 17 * index),
+  offsetX: 80 * (((index * 0.732) % 1) - 0.5),
+  rotationDeg: (index % 2 === 0 ? 1 : -1) * (240 + 17 * index),
   height: index % 3 === 0 ? 10 : 18,
-  color: FLAKE_COLORS[index % FLAKE_COLORS.length],
+  color: PARTICLE_COLORS[index % PARTICLE_COLORS.length],
 }));
 
 /** Falls once across the whole screen. */
@@ -29,27 +29,27 @@ export function Confetti(): ReactElement {
   const progress = useAnimatedValue(0);
 
   useEffect(() => {
-    const fall = Animated.timing(progress, {
+    const animation = Animated.timing(progress, {
       toValue: 1,
       duration: DURATION_MS,
       easing: Easing.linear,
       useNativeDriver: true,
     });
-    fall.start();
-    return () => fall.stop();
+    animation.start();
+    return () => animation.stop();
   }, [progress]);
 
   return (
     <View testID="confetti" style={[StyleSheet.absoluteFill, styles.container]}>
-      {FLAKES.map((flake, index) => {
-        const inputRange = [flake.startFraction, flake.startFraction + 0.6];
+      {PARTICLES.map((particle, index) => {
+        const inputRange = [particle.startFraction, particle.startFraction + 0.6];
         const transform = [
           { translateY: progress.interpolate({ inputRange, outputRange: [-30, height + 30] }) },
-          { translateX: progress.interpolate({ inputRange, outputRange: [0, flake.drift] }) },
+          { translateX: progress.interpolate({ inputRange, outputRange: [0, particle.offsetX] }) },
           {
             rotate: progress.interpolate({
               inputRange,
-              outputRange: ['0deg', `${flake.turnDeg}deg`],
+              outputRange: ['0deg', `${particle.rotationDeg}deg`],
             }),
           },
         ];
@@ -57,11 +57,11 @@ export function Confetti(): ReactElement {
           <Animated.View
             key={index}
             style={[
-              styles.flake,
+              styles.particle,
               {
-                left: flake.leftFraction * width,
-                height: flake.height,
-                backgroundColor: flake.color,
+                left: particle.leftFraction * width,
+                height: particle.height,
+                backgroundColor: particle.color,
                 transform,
               },
             ]}
@@ -74,5 +74,5 @@ export function Confetti(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden', pointerEvents: 'none' },
-  flake: { position: 'absolute', width: 10, borderRadius: 5 },
+  particle: { position: 'absolute', width: 10, borderRadius: 5 },
 });

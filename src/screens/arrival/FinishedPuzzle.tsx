@@ -6,11 +6,16 @@ import { Picture } from '../../components/Picture';
 import { getPictureSize, PictureFrame } from '../../components/PictureFrame';
 import { useEasedValue } from '../../components/useEasedValue';
 import { useSelectedPuzzle } from '../../components/useSelection';
-import { PUZZLE_PIECES, PUZZLE_VIEW_BOX } from '../../content/puzzlePieces';
+import {
+  PUZZLE_PIECES,
+  PUZZLE_SEAM_WIDTH,
+  PUZZLE_SEAMS_PATH,
+  PUZZLE_VIEW_BOX,
+} from '../../content/puzzlePieces';
 import { colors } from '../../theme';
 import type { ArrivalLayout } from './arrivalLayout';
 
-/** The last slot gives way to its piece, and then the seams melt away. */
+/** The complete picture. The last slot's cover fades out, and then the seams do. */
 export function FinishedPuzzle({ left, top, size }: ArrivalLayout['picture']): ReactElement {
   const { t } = useTranslation();
   const { image } = useSelectedPuzzle();
@@ -35,10 +40,10 @@ export function FinishedPuzzle({ left, top, size }: ArrivalLayout['picture']): R
         <Animated.View style={[StyleSheet.absoluteFill, { opacity: seamOpacity }]}>
           <Svg width={pictureSize} height={pictureSize} viewBox={PUZZLE_VIEW_BOX}>
             <Path
-              d={PUZZLE_PIECES.map(({ outline }) => outline).join('')}
+              d={PUZZLE_SEAMS_PATH}
               fill="none"
               stroke={colors.surface}
-              strokeWidth={1.75}
+              strokeWidth={PUZZLE_SEAM_WIDTH}
             />
           </Svg>
         </Animated.View>

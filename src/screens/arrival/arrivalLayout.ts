@@ -4,9 +4,9 @@ import { sizes, spacing } from '../../theme';
 /** Where each part of Arrival lies on the screen, in points. */
 export interface ArrivalLayout {
   picture: { left: number; top: number; size: number };
-  /** The column with the card, the friends and the button. */
-  stage: { left: number; width: number; bottom: number };
-  /** The size of the face-down card and the friends, where 1 suits an ordinary phone. */
+  /** The column with the card, the characters and the Done button. */
+  cardColumn: { left: number; width: number; bottom: number };
+  /** The scale of the face-down card and the characters: 1 on a screen of 390 by 800 points. */
   scale: number;
   /** The height that the card may take once it is turned over. */
   revealedCardHeight: number;
@@ -23,12 +23,12 @@ export function getArrivalLayout({ width, height, insets, isTablet }: Layout): A
     const left = Math.max(insets.left, spacing.margin);
     const contentWidth = width - left - Math.max(insets.right, spacing.margin);
     const size = Math.min(height * 0.76, contentWidth * 0.46);
-    const stageWidth = contentWidth * 0.5;
+    const columnWidth = contentWidth * 0.5;
     return {
       picture: { left: left + (contentWidth * 0.5 - size) / 2, top: (height - size) / 2, size },
-      stage: { left: left + contentWidth - stageWidth, width: stageWidth, bottom },
-      scale: Math.min(stageWidth / 370, (cardBottom - spacing.xxl) / FACE_DOWN_CARD_HEIGHT),
-      revealedCardHeight: Math.min(cardBottom - insets.top - spacing.m, stageWidth * 0.85),
+      cardColumn: { left: left + contentWidth - columnWidth, width: columnWidth, bottom },
+      scale: Math.min(columnWidth / 370, (cardBottom - spacing.xxl) / FACE_DOWN_CARD_HEIGHT),
+      revealedCardHeight: Math.min(cardBottom - insets.top - spacing.m, columnWidth * 0.85),
     };
   }
 
@@ -37,7 +37,7 @@ export function getArrivalLayout({ width, height, insets, isTablet }: Layout): A
   const size = Math.min(width * 0.83, cardBottom - (FACE_DOWN_CARD_HEIGHT + 32) * scale - top);
   return {
     picture: { left: (width - size) / 2, top, size },
-    stage: { left: 0, width, bottom },
+    cardColumn: { left: 0, width, bottom },
     scale,
     // On a small phone the card may overlap the picture's lowest part.
     revealedCardHeight: Math.min(320 * scale, cardBottom - top - size * 0.84),

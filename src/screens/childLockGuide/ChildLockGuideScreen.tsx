@@ -12,7 +12,7 @@ import { GuideStep, STEP_NUMBERS } from './GuideStep';
 export function ChildLockGuideScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { childLock, system } = useServices();
-  const isLockOn = useObservable(childLock);
+  const isChildLockOn = useObservable(childLock);
   const { isWide, isLargeText, isTablet } = useLayout();
   const hasStepRow = isWide && (isTablet || !isLargeText);
   const unlockText = t(`lock.${system.platform}.unlock`);
@@ -21,10 +21,10 @@ export function ChildLockGuideScreen(): ReactElement {
     <ParentScreen title={t('lock.title')} isFullWidth>
       <View aria-live="polite">
         <Callout
-          icon={isLockOn ? 'lock' : 'lock-open'}
-          tint={isLockOn ? 'green' : 'blue'}
-          title={isLockOn ? t('lock.onTitle') : t('lock.offTitle')}
-          message={isLockOn ? unlockText : t('lock.offMessage')}
+          icon={isChildLockOn ? 'lock' : 'lock-open'}
+          tint={isChildLockOn ? 'green' : 'blue'}
+          title={isChildLockOn ? t('lock.onTitle') : t('lock.offTitle')}
+          message={isChildLockOn ? unlockText : t('lock.offMessage')}
         />
       </View>
       <EmergencyWarning />
@@ -33,7 +33,7 @@ export function ChildLockGuideScreen(): ReactElement {
           <GuideStep key={number} number={number} style={hasStepRow && styles.stepInRow} />
         ))}
       </View>
-      {!isLockOn && (
+      {!isChildLockOn && (
         <Callout icon="lock-open" tint="blue" title={t('lock.unlockTitle')} message={unlockText} />
       )}
     </ParentScreen>

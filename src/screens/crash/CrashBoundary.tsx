@@ -12,7 +12,7 @@ interface CrashBoundaryState {
   status: 'running' | 'crashed' | 'recovering';
 }
 
-/** Replaces children that threw with a friendly screen, from which they can be mounted again. */
+/** Replaces children that threw with `CrashScreen`, from which they can be mounted again. */
 export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundaryState> {
   state: CrashBoundaryState = { status: 'running' };
 

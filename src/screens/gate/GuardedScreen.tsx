@@ -5,8 +5,8 @@ import { useObservable, useRuntime } from '../../appContext';
 import { ParentGate } from './ParentGate';
 
 /**
- * Puts the parent gate in front of a parent screen. When the pass ends while the screen is open,
- * the screen stays mounted behind the gate, so that nothing typed is lost.
+ * Puts the parent gate in front of a parent screen. When the pass is revoked while the screen is
+ * open, the screen stays mounted behind the gate, so that nothing typed is lost.
  */
 export function GuardedScreen({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation();

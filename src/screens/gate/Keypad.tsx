@@ -24,7 +24,7 @@ export function Keypad({ disabled, onDigit, onDelete, onSubmit }: KeypadProps): 
   const { t } = useTranslation();
   const { height } = useLayout();
   const isCompact = height < 760;
-  const gap = { gap: isCompact ? spacing.xs : spacing.s };
+  const gapStyle = { gap: isCompact ? spacing.xs : spacing.s };
   const keyProps = {
     disabled,
     isStretched: true,
@@ -42,7 +42,7 @@ export function Keypad({ disabled, onDigit, onDelete, onSubmit }: KeypadProps): 
   }
 
   return (
-    <View style={[styles.keypad, gap, disabled && styles.disabled]}>
+    <View style={[styles.keypad, gapStyle, disabled && styles.disabled]}>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits.join()} style={styles.row}>
           {digits.map(renderDigit)}

@@ -18,22 +18,22 @@ import { ANSWER_LENGTH, AnswerBoxes } from './AnswerBoxes';
 import { Keypad } from './Keypad';
 import { useParentGate } from './useParentGate';
 
-/** Covers its parent view, and grants the parent pass for a right answer. */
+/** Covers its parent view, and grants the parent pass for a correct answer. */
 export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
   const { isShort, isNarrow, height } = useLayout();
   const { challenge, remainingTryCount, lockoutSec, submitAnswer } = useParentGate();
   const [digits, setDigits] = useState('');
   const isLocked = lockoutSec > 0;
-  // Without a trip the gate waits, since cancelling would discard what is typed behind it.
+  // No timeout without a trip: cancelling would discard the covered screen's input.
   const reportActivity = useIdleTimeout(onCancel, useTrip() !== null && !isLocked);
   useBackButton(onCancel);
   useAnnouncement(isLocked ? t('gate.lockedTitle') : null);
   // A text field of the covered screen may still hold the keyboard open over the keypad.
   useEffect(() => Keyboard.dismiss(), []);
 
-  function editDigits(edit: (typed: string) => string): void {
-    setDigits(edit);
+  function editDigits(getNextDigits: (current: string) => string): void {
+    setDigits(getNextDigits);
     reportActivity();
   }
 
@@ -82,12 +82,17 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
   const keypad = (
     <Keypad
       disabled={isLocked}
-      onDigit={(digit) => editDigits((typed) => (typed + digit).slice(0, ANSWER_LENGTH))}
-      onDelete={() => editDigits((typed) => typed.slice(0, -1))}
+      onDigit={(digit) => editDigits((current) => (current + digit).slice(0, ANSWER_LENGTH))}
+      onDelete={() => editDigits((current) => current.slice(0, -1))}
       onSubmit={handleSubmit}
     />
   );
-  const owl = { source: isLocked ? owlAsleep : owlPeeking, width: 160, height: 130, overhang: 10 };
+  const owl = {
+    source: isLocked ? owlAsleep : owlPeeking,
+    width: 160,
+    height: 130,
+    bottomOverflow: 10,
+  };
 
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -52,7 +52,7 @@ export function HomeActions(): ReactElement {
       )}
       {places.length === 0 && !hasTrip && <FirstTripHint />}
       {places.length > 0 && (
-        <Section title={t('home.goAgain')}>
+        <Section title={t('home.recentPlaces')}>
           <ListPanel>
             {home && (
               <ListRow

@@ -5,8 +5,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import albumIcon from '../../../assets/images/scenery/album-icon.webp';
 import { IconButton } from '../../components/IconButton';
 import { Picture } from '../../components/Picture';
-import { RaisedPressable } from '../../components/RaisedPressable';
-import { colors, sizes } from '../../theme';
+import { RoundButton } from '../../components/RoundButton';
+import { sizes } from '../../theme';
 
 /** The album and Settings buttons, laid over the top of the hero picture. */
 export function HomeButtons({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
@@ -14,15 +14,13 @@ export function HomeButtons({ style }: { style: StyleProp<ViewStyle> }): ReactEl
   const navigation = useNavigation();
   return (
     <View style={[styles.row, style]}>
-      <RaisedPressable
+      <RoundButton
         aria-label={t('album.title')}
-        edgeColor={colors.translucentEdge}
-        radius={sizes.childTarget / 2}
-        faceStyle={styles.albumFace}
+        size={sizes.childTarget}
         onPress={() => navigation.navigate('Album')}
       >
         <Picture source={albumIcon} width={46} height={46} />
-      </RaisedPressable>
+      </RoundButton>
       <IconButton
         icon="gear"
         label={t('home.settings')}
@@ -38,11 +36,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-  },
-  albumFace: {
-    width: sizes.childTarget,
-    height: sizes.childTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

@@ -5,7 +5,7 @@ import { useTrip } from '../../appContext';
 import { PageCurve } from '../../components/PageCurve';
 import { useLayout } from '../../components/useLayout';
 import { useResetNavigation } from '../../components/useResetNavigation';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { centeredColumn, colors, radii, sizes, spacing } from '../../theme';
 import { HomeActions } from './HomeActions';
 import { HomeButtons } from './HomeButtons';
 import { HERO_ASPECT_RATIO, HomeHero } from './HomeHero';
@@ -25,8 +25,7 @@ export function HomeScreen(): ReactElement {
 }
 
 function PortraitHome(): ReactElement {
-  const { width, height, insets, isNarrow, isTablet } = useLayout();
-  const margin = isNarrow ? spacing.m : spacing.margin;
+  const { width, height, insets, pageMargin, isNarrow, isTablet } = useLayout();
   const topMargin = isNarrow || isTablet ? 52 : 36;
   const heroHeight = Math.min(width / HERO_ASPECT_RATIO + topMargin, (height - insets.top) * 0.55);
 
@@ -36,12 +35,12 @@ function PortraitHome(): ReactElement {
         <View>
           <HomeHero width={width} height={heroHeight} topMargin={topMargin} />
           <PageCurve />
-          <HomeButtons style={{ top: spacing.s, left: margin, right: margin }} />
+          <HomeButtons style={{ top: spacing.s, left: pageMargin, right: pageMargin }} />
         </View>
         <View
           style={[
             styles.actions,
-            { paddingHorizontal: margin, paddingBottom: insets.bottom + spacing.m },
+            { paddingHorizontal: pageMargin, paddingBottom: insets.bottom + spacing.m },
           ]}
         >
           <HomeActions />
@@ -89,9 +88,7 @@ const styles = StyleSheet.create({
   portrait: { flex: 1, backgroundColor: colors.sky },
   page: { backgroundColor: colors.background },
   actions: {
-    width: '100%',
-    maxWidth: sizes.columnWidth,
-    alignSelf: 'center',
+    ...centeredColumn,
     gap: spacing.m,
     paddingTop: spacing.s,
   },

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { sizes } from '../../theme';
 import type { Frame } from './journeyLayout';
 
-/** Asks the parent when the app suspects an arrival that it cannot confirm. It lies on the board's lower edge. */
+/** A button on the board's lower edge, shown for a probable but unconfirmed arrival. */
 export function ArrivalPrompt({
   board,
   onPress,

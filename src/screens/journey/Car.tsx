@@ -10,12 +10,12 @@ import { Picture } from '../../components/Picture';
 const DRAWING = { width: 340, height: 255, wheelSize: 62, wheelTop: 179, wheelLefts: [55, 227] };
 export const CAR_ASPECT_RATIO = DRAWING.width / DRAWING.height;
 
-// One loop drives every movement, so that the JavaScript thread does nothing while the car idles.
+// One loop drives every movement, so that the JavaScript thread does nothing during the animation.
 const LOOP_SEC = 12;
-const WHEEL_TURNS = { inputRange: [0, LOOP_SEC], outputRange: ['0deg', '1440deg'] };
+const WHEEL_ROTATION = { inputRange: [0, LOOP_SEC], outputRange: ['0deg', '1440deg'] };
 const SECONDS = Array.from({ length: LOOP_SEC + 1 }, (_, second) => second);
-const BOB = { inputRange: SECONDS, outputRange: SECONDS.map((second) => -(second % 2)) };
-const BLINKS = {
+const BODY_OFFSET_Y = { inputRange: SECONDS, outputRange: SECONDS.map((second) => -(second % 2)) };
+const BLINK_OPACITY = {
   inputRange: [0, 4, 4.03, 4.15, 4.18, 11, 11.03, 11.15, 11.18, LOOP_SEC],
   outputRange: [0, 0, 1, 1, 0, 0, 1, 1, 0, 0],
 };
@@ -51,9 +51,9 @@ export const Car = memo(function Car({ width, isMoving, isNightMode }: CarProps)
 
   return (
     <View style={{ width, height }}>
-      <Animated.View style={{ transform: [{ translateY: loopSec.interpolate(BOB) }] }}>
+      <Animated.View style={{ transform: [{ translateY: loopSec.interpolate(BODY_OFFSET_Y) }] }}>
         <Picture source={isNightMode ? bodySleeping : body} width={width} height={height} />
-        <Animated.View style={[styles.overlay, { opacity: loopSec.interpolate(BLINKS) }]}>
+        <Animated.View style={[styles.overlay, { opacity: loopSec.interpolate(BLINK_OPACITY) }]}>
           <Picture source={bodyBlink} width={width} height={height} />
         </Animated.View>
       </Animated.View>
@@ -65,7 +65,7 @@ export const Car = memo(function Car({ width, isMoving, isNightMode }: CarProps)
             {
               left: left * scale,
               top: DRAWING.wheelTop * scale,
-              transform: [{ rotate: loopSec.interpolate(WHEEL_TURNS) }],
+              transform: [{ rotate: loopSec.interpolate(WHEEL_ROTATION) }],
             },
           ]}
         >

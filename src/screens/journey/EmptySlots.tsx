@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
-import { PUZZLE_PIECES, PUZZLE_VIEW_BOX } from '../../content/puzzlePieces';
+import { PUZZLE_PIECES, PUZZLE_SEAM_WIDTH, PUZZLE_VIEW_BOX } from '../../content/puzzlePieces';
 import { colors } from '../../theme';
 
 const STAR_PATH = 'M0 -9L2.8 -3.4L9 -2.6L4.5 1.8L5.5 8L0 5L-5.5 8L-4.5 1.8L-9 -2.6L-2.8 -3.4Z';
@@ -37,7 +37,13 @@ export const EmptySlots = memo(function EmptySlots({
         </G>
       ))}
       {PUZZLE_PIECES.slice(0, visibleCount).map(({ outline }) => (
-        <Path key={outline} d={outline} fill="none" stroke={colors.surface} strokeWidth={1.75} />
+        <Path
+          key={outline}
+          d={outline}
+          fill="none"
+          stroke={colors.surface}
+          strokeWidth={PUZZLE_SEAM_WIDTH}
+        />
       ))}
     </Svg>
   );

@@ -14,7 +14,7 @@ import type { Frame } from './journeyLayout';
 import { MusicButton } from './MusicButton';
 import { ParentCorner } from './ParentCorner';
 
-/** The advance of Fredoka's widest digit, as a share of the font size. */
+/** The advance of Fredoka's widest digit, as a fraction of the font size. */
 const DIGIT_WIDTH = 0.61;
 const STATUS_ICON_SIZE = 32;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStoredData } from '../../appContext';
 import { Icon } from '../../components/Icon';
-import { RaisedPressable } from '../../components/RaisedPressable';
+import { RoundButton } from '../../components/RoundButton';
 import { useStoreWriter } from '../../components/useStoreWriter';
 import { colors, radii, sizes } from '../../theme';
 
@@ -14,29 +14,21 @@ export function MusicButton({ isSilenced }: { isSilenced: boolean }): ReactEleme
   const isOn = useStoredData().preferences.musicOn && !isSilenced;
 
   return (
-    <RaisedPressable
+    <RoundButton
       role="switch"
       aria-label={t('journey.music')}
       aria-checked={isOn}
       disabled={isSilenced}
-      edgeColor={colors.translucentEdge}
-      radius={sizes.childTarget / 2}
-      faceStyle={styles.face}
+      size={sizes.childTarget}
       onPress={() => updatePreferences({ musicOn: !isOn })}
     >
       <Icon name="music-notes" size={32} color={isOn ? colors.textDisplay : colors.controlOff} />
       {!isOn && <View style={styles.slash} />}
-    </RaisedPressable>
+    </RoundButton>
   );
 }
 
 const styles = StyleSheet.create({
-  face: {
-    width: sizes.childTarget,
-    height: sizes.childTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   slash: {
     position: 'absolute',
     width: 48,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useEasedValue } from '../../components/useEasedValue';
-import { PUZZLE_VIEW_BOX, type PuzzlePiece } from '../../content/puzzlePieces';
+import { PUZZLE_SEAM_WIDTH, PUZZLE_VIEW_BOX, type PuzzlePiece } from '../../content/puzzlePieces';
 import { colors } from '../../theme';
 
 const SPARKLE_PATH = 'M0 -18Q3 -3 18 0Q3 3 0 18Q-3 3 -18 0Q-3 -3 0 -18Z';
@@ -12,12 +12,12 @@ const MIN_OPACITY = 0.4;
 interface NextSlotProps {
   piece: PuzzlePiece;
   size: number;
-  /** How near the piece is, from 0 to 1. */
+  /** The progress towards this piece, from 0 to 1. */
   fraction: number;
   hasSparkles: boolean;
 }
 
-/** The slot that fills next. It brightens as its piece nears, so a long gap still shows progress. */
+/** The slot that fills next. Its opacity rises with `fraction`, to show progress between pieces. */
 export function NextSlot({ piece, size, fraction, hasSparkles }: NextSlotProps): ReactElement {
   const opacity = useEasedValue(MIN_OPACITY + (1 - MIN_OPACITY) * fraction, {
     durationMs: 1500,
@@ -31,7 +31,7 @@ export function NextSlot({ piece, size, fraction, hasSparkles }: NextSlotProps):
             d={piece.outline}
             fill={colors.slotNext}
             stroke={colors.surface}
-            strokeWidth={1.75}
+            strokeWidth={PUZZLE_SEAM_WIDTH}
           />
         </Svg>
       </Animated.View>

@@ -57,7 +57,10 @@ export function ParentCorner({ onOpen }: { onOpen: () => void }): ReactElement {
     >
       {/* Larger than a fingertip, so that the holder sees it grow. */}
       <Animated.View
-        style={[styles.halo, { opacity: holdProgress, transform: [{ scale: holdProgress }] }]}
+        style={[
+          styles.holdIndicator,
+          { opacity: holdProgress, transform: [{ scale: holdProgress }] },
+        ]}
       />
       <View style={[styles.disc, isHeld && styles.heldDisc]}>
         <Icon name="dots-three" size={22} color={colors.textDisplay} />
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  halo: {
+  holdIndicator: {
     position: 'absolute',
     width: 120,
     height: 120,

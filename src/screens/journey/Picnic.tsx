@@ -10,12 +10,12 @@ import { useTimeQuestion } from './useTimeQuestion';
 
 const PICNIC_ASPECT_RATIO = 390 / 190;
 
-/** Takes the place of the car while the trip is paused. A tap says that the trip is resting. */
+/** Replaces the car while the trip is paused. A tap plays the pause message. */
 export function Picnic({ layout }: { layout: JourneyLayout }): ReactElement {
   const { t } = useTranslation();
   const { track, scale } = layout;
   const isSpeaking = useObservable(useRuntime().soundController.isSpeaking);
-  const { askQuestion } = useTimeQuestion();
+  const { requestAnswer } = useTimeQuestion();
   const width = Math.min(track.width, 370 * scale);
   const height = width / PICNIC_ASPECT_RATIO;
 
@@ -23,7 +23,7 @@ export function Picnic({ layout }: { layout: JourneyLayout }): ReactElement {
     <Pressable
       role="button"
       aria-label={t('journey.picnic')}
-      onPress={askQuestion}
+      onPress={requestAnswer}
       style={({ pressed }) => [
         styles.picnic,
         {

@@ -7,10 +7,10 @@ import { getPictureSize, PictureFrame } from '../../components/PictureFrame';
 import { useSelectedPuzzle } from '../../components/useSelection';
 import { PUZZLE_PIECES } from '../../content/puzzlePieces';
 import { PIECE_COUNT } from '../../domain/trip/limits';
+import { REVEAL_DURATION_MS, AnimatedPiece } from './AnimatedPiece';
 import { EmptySlots } from './EmptySlots';
 import type { Frame } from './journeyLayout';
 import { NextSlot } from './NextSlot';
-import { SETTLE_DURATION_MS, SettlingPiece } from './SettlingPiece';
 
 interface PuzzleBoardProps {
   frame: Frame;
@@ -26,12 +26,12 @@ export function PuzzleBoard({
   const { t } = useTranslation();
   const { image } = useSelectedPuzzle();
   const size = getPictureSize(frame.width);
-  // A settled piece is a gap in the cover over one picture; only new pieces are drawn separately.
-  const [settledCount, setSettledCount] = useState(revealedCount);
+  // A static piece is a gap in the cover over one picture; only new pieces are drawn separately.
+  const [staticCount, setStaticCount] = useState(revealedCount);
   const nextPiece = PUZZLE_PIECES[revealedCount];
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setSettledCount(revealedCount), SETTLE_DURATION_MS);
+    const timeoutId = setTimeout(() => setStaticCount(revealedCount), REVEAL_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [revealedCount]);
 
@@ -44,7 +44,7 @@ export function PuzzleBoard({
     >
       <PictureFrame size={frame.width}>
         <Picture source={image} width={size} height={size} resizeMode="cover" />
-        <EmptySlots size={size} visibleCount={settledCount} />
+        <EmptySlots size={size} visibleCount={staticCount} />
         {nextPiece && (
           <NextSlot
             key={revealedCount}
@@ -60,8 +60,8 @@ export function PuzzleBoard({
           height={size * 0.195}
           style={[styles.overlay, { left: size * 0.44, top: size * 0.05 }]}
         />
-        {PUZZLE_PIECES.slice(settledCount, revealedCount).map((piece) => (
-          <SettlingPiece key={piece.outline} piece={piece} image={image} size={size} />
+        {PUZZLE_PIECES.slice(staticCount, revealedCount).map((piece) => (
+          <AnimatedPiece key={piece.outline} piece={piece} image={image} size={size} />
         ))}
       </PictureFrame>
     </View>

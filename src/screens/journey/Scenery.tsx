@@ -11,16 +11,16 @@ const LANDSCAPE_ASPECT_RATIO = 1400 / 200;
 
 interface SceneryProps {
   background: Background;
-  /** Without the road, the ground takes its room. */
+  /** When false, the ground fills the road's area. */
   hasRoad: boolean;
 }
 
-/** Everything on Journey that stays still: sky, landscape, road and foreground. */
+/** Journey's static layers: sky, landscape, road and foreground. */
 export const Scenery = memo(function Scenery({ background, hasRoad }: SceneryProps): ReactElement {
-  const screen = useLayout();
-  const { track, landscapeHeight, scale } = getJourneyLayout(screen);
+  const screenLayout = useLayout();
+  const { track, landscapeHeight, scale } = getJourneyLayout(screenLayout);
   const isScene = background.kind === 'scene';
-  const landscapeWidth = Math.max(screen.width, landscapeHeight * LANDSCAPE_ASPECT_RATIO);
+  const landscapeWidth = Math.max(screenLayout.width, landscapeHeight * LANDSCAPE_ASPECT_RATIO);
   // The landscape's middle has its landmarks, so it goes behind the track and not behind the board.
   const landscapeLeft = Math.min(0, track.left + track.width / 2 - landscapeWidth / 2);
 

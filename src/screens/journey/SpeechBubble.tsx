@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useEasedValue } from '../../components/useEasedValue';
+import { useFadeIn } from '../../components/useFadeIn';
 import { colors, spacing, tints } from '../../theme';
 
 const MAX_NOTE_COUNT = 10;
@@ -33,7 +33,7 @@ export function SpeechBubble({
   style,
 }: SpeechBubbleProps): ReactElement {
   const { t } = useTranslation();
-  const opacity = useEasedValue(1, { durationMs: 250, from: 0 });
+  const opacity = useFadeIn();
   const answer = songCount === null ? null : t('journey.songsLeft', { count: songCount });
   useAnnouncement(answer);
   const noteCount = Math.min(songCount ?? 0, MAX_NOTE_COUNT);
@@ -73,9 +73,9 @@ export function SpeechBubble({
   );
 }
 
-// The border separates the bubble from white clouds and snow behind it.
 const styles = StyleSheet.create({
   bubble: {
+    // The border separates the bubble from white clouds and snow behind it.
     borderWidth: 2.5,
     borderColor: colors.slotNext,
     position: 'absolute',

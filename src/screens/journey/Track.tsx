@@ -8,37 +8,37 @@ import { useEasedValue } from '../../components/useEasedValue';
 import { countSongs } from '../../domain/songs';
 import { PIECE_COUNT } from '../../domain/trip/limits';
 import type { TripView } from '../../trip/tripTypes';
+import { REVEAL_DURATION_MS } from './AnimatedPiece';
 import { Car, CAR_ASPECT_RATIO } from './Car';
 import type { JourneyLayout } from './journeyLayout';
 import { RoadMarkers } from './RoadMarkers';
-import { SETTLE_DURATION_MS } from './SettlingPiece';
 import { SpeechBubble } from './SpeechBubble';
 import { useTimeQuestion } from './useTimeQuestion';
 
 const CAR_WIDTH = 150;
-const ROLL_DURATION_MS = 1200;
+const MOVE_DURATION_MS = 1200;
 
 /** The car, its markers and the finish flag, drawn over the road. */
 export function Track({ trip, layout }: { trip: TripView; layout: JourneyLayout }): ReactElement {
   const { t } = useTranslation();
   const { track, scale } = layout;
-  const isStill = useAccessibility().isReduceMotionEnabled || trip.isNightMode;
+  const isMotionDisabled = useAccessibility().isReduceMotionEnabled || trip.isNightMode;
   const isSpeaking = useObservable(useRuntime().soundController.isSpeaking);
-  const { isAnswerVisible, askQuestion } = useTimeQuestion();
+  const { isAnswerVisible, requestAnswer } = useTimeQuestion();
 
   const carWidth = CAR_WIDTH * scale;
   const carHeight = carWidth / CAR_ASPECT_RATIO;
   const flagWidth = 40 * scale;
   const drivingWidth = track.width - carWidth - flagWidth * 0.4;
   const carStep = useEasedValue(trip.stepsRevealed, {
-    durationMs: isStill ? 0 : ROLL_DURATION_MS,
-    delayMs: SETTLE_DURATION_MS,
+    durationMs: isMotionDisabled ? 0 : MOVE_DURATION_MS,
+    delayMs: REVEAL_DURATION_MS,
   });
   const translateX = carStep.interpolate({
     inputRange: [0, PIECE_COUNT],
     outputRange: [-8 * scale, drivingWidth],
   });
-  const roadTop = carHeight * 0.8;
+  const heightAboveRoad = carHeight * 0.8;
 
   // The bubble opens towards the wider side of the road, so that it stays on the screen.
   const carCenter = (trip.stepsRevealed / PIECE_COUNT) * drivingWidth + carWidth / 2;
@@ -53,9 +53,9 @@ export function Track({ trip, layout }: { trip: TripView; layout: JourneyLayout 
         styles.track,
         {
           left: track.left,
-          top: track.top - roadTop,
+          top: track.top - heightAboveRoad,
           width: track.width,
-          height: roadTop + track.height,
+          height: heightAboveRoad + track.height,
         },
       ]}
     >
@@ -72,10 +72,10 @@ export function Track({ trip, layout }: { trip: TripView; layout: JourneyLayout 
         <Pressable
           role="button"
           aria-label={t('journey.car', { revealed: trip.stepsRevealed, total: PIECE_COUNT })}
-          onPress={askQuestion}
+          onPress={requestAnswer}
           style={({ pressed }) => pressed && styles.pressedCar}
         >
-          <Car width={carWidth} isMoving={!isStill} isNightMode={trip.isNightMode} />
+          <Car width={carWidth} isMoving={!isMotionDisabled} isNightMode={trip.isNightMode} />
         </Pressable>
       </Animated.View>
       {(isAnswerVisible || isSpeaking) && (
@@ -83,7 +83,7 @@ export function Track({ trip, layout }: { trip: TripView; layout: JourneyLayout 
           songCount={isAnswerVisible ? countSongs(trip.displayedMinutes) : null}
           scale={scale}
           tailSide={isInFirstHalf ? 'left' : 'right'}
-          style={[bubbleAnchor, { bottom: track.height + roadTop - 8 * scale }]}
+          style={[bubbleAnchor, { bottom: track.height + heightAboveRoad - 8 * scale }]}
         />
       )}
     </View>

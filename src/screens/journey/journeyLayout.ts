@@ -16,18 +16,20 @@ export interface JourneyLayout {
   /** The part of the road along which the car drives. */
   track: Frame;
   landscapeHeight: number;
-  /** The size of the car and its neighbours, where 1 suits an ordinary phone. */
+  /** The scale of the car and the track, where 1 is for a screen of 390 by 844 points. */
   scale: number;
 }
 
 const MIN_HEADER_HEIGHT = sizes.parentCorner + sizes.childTarget + sizes.edge;
 const ROAD_HEIGHT = 56;
 const LANDSCAPE_HEIGHT = 165;
-/** The room that the car needs above the road. */
+/** The height that the car needs above the road. */
 const CAR_CLEARANCE = 104;
 
-export function getJourneyLayout(screen: Layout): JourneyLayout {
-  return screen.width > screen.height ? getLandscapeLayout(screen) : getPortraitLayout(screen);
+export function getJourneyLayout(screenLayout: Layout): JourneyLayout {
+  return screenLayout.width > screenLayout.height
+    ? getLandscapeLayout(screenLayout)
+    : getPortraitLayout(screenLayout);
 }
 
 function getPortraitLayout({ width, height, insets, isTablet }: Layout): JourneyLayout {
@@ -37,7 +39,7 @@ function getPortraitLayout({ width, height, insets, isTablet }: Layout): Journey
   const boardTop = insets.top + headerHeight + spacing.xs;
   const roadTop = height - Math.max(insets.bottom + spacing.l, 32 * scale) - ROAD_HEIGHT * scale;
   const boardSize = Math.min(width - 2 * margin, roadTop - boardTop - (CAR_CLEARANCE + 8) * scale);
-  const spareHeight = Math.max(0, roadTop - boardTop - boardSize - LANDSCAPE_HEIGHT * scale);
+  const unusedHeight = Math.max(0, roadTop - boardTop - boardSize - LANDSCAPE_HEIGHT * scale);
   const contentWidth = isTablet ? boardSize : width - 2 * margin;
 
   return {
@@ -49,7 +51,7 @@ function getPortraitLayout({ width, height, insets, isTablet }: Layout): Journey
     },
     board: {
       left: (width - boardSize) / 2,
-      top: boardTop + spareHeight / 3,
+      top: boardTop + unusedHeight / 3,
       width: boardSize,
       height: boardSize,
     },
@@ -67,7 +69,7 @@ function getLandscapeLayout({ width, height, insets, isTablet }: Layout): Journe
   const top = insets.top + margin;
   const roadTop =
     height - Math.max(insets.bottom + spacing.xs, isTablet ? 72 : 20) - ROAD_HEIGHT * scale;
-  // A phone's board stands in front of the road; a tablet has room to keep it above.
+  // On a phone the board overlaps the road; a tablet is tall enough to keep it above.
   const boardBottom = isTablet ? roadTop - margin : height - Math.max(insets.bottom, margin) - 6;
   const boardSize = Math.min(boardBottom - top, (right - left) * (isTablet ? 0.55 : 0.46));
   const paneLeft = left + boardSize + margin;

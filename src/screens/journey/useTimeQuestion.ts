@@ -4,7 +4,7 @@ import { useRuntime, useServices } from '../../appContext';
 const ANSWER_DURATION_MS = 5000;
 
 /** "How much longer?": the voice answers, and the answer stays visible for a few seconds. */
-export function useTimeQuestion(): { isAnswerVisible: boolean; askQuestion: () => void } {
+export function useTimeQuestion(): { isAnswerVisible: boolean; requestAnswer: () => void } {
   const { soundController } = useRuntime();
   const { haptics } = useServices();
   const [isAnswerVisible, setIsAnswerVisible] = useState(false);
@@ -15,11 +15,11 @@ export function useTimeQuestion(): { isAnswerVisible: boolean; askQuestion: () =
     return () => clearTimeout(timeoutId);
   }, [isAnswerVisible]);
 
-  function askQuestion(): void {
+  function requestAnswer(): void {
     haptics.playFeedback('tap');
     soundController.announceRemainingTime();
     setIsAnswerVisible(true);
   }
 
-  return { isAnswerVisible, askQuestion };
+  return { isAnswerVisible, requestAnswer };
 }

@@ -30,16 +30,16 @@ export function ParentMenu({
   const { updatePreferences } = useStoreWriter();
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
-  function closeAfter(action: () => void): () => void {
+  function createClosingHandler(action: () => void): () => void {
     return () => {
       action();
       onClose();
     };
   }
 
-  const confirmArrival = closeAfter(tripController.confirmArrival);
+  const confirmArrival = createClosingHandler(tripController.confirmArrival);
 
-  const comfortControls = (
+  const primaryControls = (
     <>
       <Button icon="flag-checkered" label={t('menu.arrived')} onPress={confirmArrival} />
       {trip.mode === 'timer' && <TimerExtensions remainingMinutes={trip.displayedMinutes} />}
@@ -62,7 +62,7 @@ export function ParentMenu({
       </ListPanel>
     </>
   );
-  const tripControls = (
+  const secondaryControls = (
     <ListPanel>
       {trip.state === 'paused' ? (
         <ListRow
@@ -70,7 +70,7 @@ export function ParentMenu({
           tint="blue"
           title={t('menu.resume')}
           detail={t('menu.resumeDetail')}
-          onPress={closeAfter(tripController.resumeTrip)}
+          onPress={createClosingHandler(tripController.resumeTrip)}
         />
       ) : (
         <ListRow
@@ -78,7 +78,7 @@ export function ParentMenu({
           tint="blue"
           title={t('menu.pause')}
           detail={t('menu.pauseDetail')}
-          onPress={closeAfter(tripController.pauseTrip)}
+          onPress={createClosingHandler(tripController.pauseTrip)}
         />
       )}
       <ListRow
@@ -109,15 +109,15 @@ export function ParentMenu({
 
   return (
     <Sheet header={<MenuHeader trip={trip} onClose={onClose} />} onDismiss={onClose}>
-      <Columns first={comfortControls} second={tripControls} />
+      <Columns first={primaryControls} second={secondaryControls} />
       {isConfirmingEnd && (
         <ConfirmDialog
           illustration="endTrip"
           title={t('menu.endTitle')}
           message={t('menu.endMessage')}
           confirmLabel={t('menu.end')}
-          cancelLabel={t('menu.keepGoing')}
-          onConfirm={closeAfter(tripController.endTrip)}
+          cancelLabel={t('menu.endCancel')}
+          onConfirm={createClosingHandler(tripController.endTrip)}
           onCancel={() => setIsConfirmingEnd(false)}
         >
           <Button

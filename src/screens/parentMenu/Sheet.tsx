@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useEasedValue } from '../../components/useEasedValue';
+import { useFadeIn } from '../../components/useFadeIn';
 import { useIdleTimeout } from '../../components/useIdleTimeout';
 import { useLayout } from '../../components/useLayout';
 import { colors, radii, spacing } from '../../theme';
@@ -13,12 +13,12 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A card over the dimmed screen: at the bottom of a phone, in the middle of a tablet. It closes when idle. */
+/** A bottom sheet on a phone, a centred one on a tablet. It calls `onDismiss` when idle. */
 export function Sheet({ header, onDismiss, children }: SheetProps): ReactElement {
-  const { insets, isTablet, isNarrow } = useLayout();
-  const opacity = useEasedValue(1, { durationMs: 250, from: 0 });
+  const { insets, pageMargin, isTablet } = useLayout();
+  const opacity = useFadeIn();
   const reportActivity = useIdleTimeout(onDismiss);
-  const margin = { paddingHorizontal: isNarrow ? spacing.m : spacing.margin };
+  const horizontalPadding = { paddingHorizontal: pageMargin };
 
   return (
     <Animated.View
@@ -43,12 +43,12 @@ export function Sheet({ header, onDismiss, children }: SheetProps): ReactElement
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.sheet, isTablet && styles.centeredSheet]}>
-        <View style={[styles.header, margin]}>{header}</View>
+        <View style={[styles.header, horizontalPadding]}>{header}</View>
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.scroll}
           contentContainerStyle={[
-            margin,
+            horizontalPadding,
             { paddingBottom: Math.max(insets.bottom, spacing.margin) },
           ]}
         >

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
-import { ValueSlider } from '../../components/pickers/ValueSlider';
+import { ValueSlider } from '../../components/ValueSlider';
 import type { PickedPhoto, SquareCrop } from '../../media/mediaServices';
 import { getMaxZoom, getZoom, moveCrop, zoomCrop } from '../../media/squareCrop';
 import { colors, spacing } from '../../theme';
 
-/** The share of the crop's side that one press moves it. */
+/** The fraction of the crop's side that one press moves it. */
 const STEP_FRACTION = 0.1;
 
-// The crop moves against the photo.
+// `direction` is that of the photo; the crop moves the opposite way.
 const MOVES = [
   { direction: 'left', stepX: 1, stepY: 0 },
   { direction: 'up', stepX: 0, stepY: 1 },

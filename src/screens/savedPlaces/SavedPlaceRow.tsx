@@ -6,8 +6,8 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { ProblemDialog } from '../../components/pickers/ProblemDialog';
 import { getPlaceBadge } from '../../components/placeBadge';
+import { ProblemDialog } from '../../components/ProblemDialog';
 import { useStoreWriter } from '../../components/useStoreWriter';
 import { MAX_FAVORITE_COUNT, splitLabel, type Place } from '../../domain/place';
 import { deletePlace, setPlaceKind } from '../../storage/places';
@@ -96,7 +96,7 @@ function PlaceActions({ place, onKindChange }: PlaceActionsProps): ReactElement 
       {dialog === 'rename' && <RenamePlaceDialog place={place} onClose={closeDialog} />}
       {dialog === 'delete' && (
         <ConfirmDialog
-          illustration="tidyUp"
+          illustration="deletion"
           title={t('places.deleteTitle')}
           message={t('places.deleteMessage', { name: splitLabel(place.label).name })}
           confirmLabel={t('places.deleteConfirm')}

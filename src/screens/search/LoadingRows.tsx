@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListPanel } from '../../components/ListPanel';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 
 const TITLE_WIDTHS = ['62%', '78%', '50%'] as const;
 
-/** The outline of a list of places, shown until the first results come. */
+/** A skeleton list, shown until the first results load. */
 export function LoadingRows(): ReactElement {
   return (
     <ListPanel>
@@ -31,8 +31,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.m,
   },
   badge: {
-    width: 44,
-    height: 44,
+    width: sizes.badge,
+    height: sizes.badge,
     borderRadius: radii.thumbnail,
     backgroundColor: colors.surfaceEdge,
   },

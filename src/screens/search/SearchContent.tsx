@@ -38,7 +38,7 @@ export function SearchContent({
   const { places, searchEntries } = useStoredData();
   const { isWide } = useLayout();
 
-  function addSavedPlaces(content: ReactElement): ReactElement {
+  function renderWithSavedPlaces(content: ReactElement): ReactElement {
     if (places.length === 0) return content;
     return (
       <Columns
@@ -58,7 +58,7 @@ export function SearchContent({
 
   switch (search.status) {
     case 'idle':
-      return addSavedPlaces(
+      return renderWithSavedPlaces(
         searchEntries.length > 0 ? (
           <RecentSearches onPick={onPickQuery} />
         ) : (
@@ -89,7 +89,7 @@ export function SearchContent({
         />
       );
     case 'offline':
-      return addSavedPlaces(
+      return renderWithSavedPlaces(
         <StateMessage
           illustration="offline"
           title={t('search.offlineTitle')}
@@ -99,7 +99,7 @@ export function SearchContent({
         />,
       );
     case 'failed':
-      return addSavedPlaces(
+      return renderWithSavedPlaces(
         <StateMessage
           illustration="serverError"
           title={t('search.errorTitle')}
@@ -109,7 +109,7 @@ export function SearchContent({
             variant="plain"
             icon="arrow-clockwise"
             label={t('common.tryAgain')}
-            onPress={search.retry}
+            onPress={search.retrySearch}
           />
         </StateMessage>,
       );

@@ -10,7 +10,7 @@ const DEBOUNCE_MS = 400;
 
 export type PlaceSearch =
   | { status: 'idle' | 'offline' | 'loading' | 'noResults' }
-  | { status: 'failed'; retry: () => void }
+  | { status: 'failed'; retrySearch: () => void }
   | { status: 'found'; results: LabelledPoint[]; isUpdating: boolean };
 
 export function usePlaceSearch(query: string, focus: Coordinates | null): PlaceSearch {
@@ -36,5 +36,7 @@ export function usePlaceSearch(query: string, focus: Coordinates | null): PlaceS
   if (debouncedQuery.length < MIN_QUERY_LENGTH) return { status: 'loading' };
   if (data && data.length > 0) return { status: 'found', results: data, isUpdating };
   if (isUpdating) return { status: 'loading' };
-  return isError ? { status: 'failed', retry: () => void refetch() } : { status: 'noResults' };
+  return isError
+    ? { status: 'failed', retrySearch: () => void refetch() }
+    : { status: 'noResults' };
 }

@@ -4,7 +4,8 @@ import { useRuntime } from '../../appContext';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { showNotice } from '../../components/NoticeHost';
-import { useFailureReporter, useMediaContext } from '../../components/pickers/useMediaContext';
+import { useFailureReporter } from '../../components/useFailureReporter';
+import { useMediaContext } from '../../components/useMediaContext';
 import { deleteAllData } from '../../media/storedMedia';
 
 export function DeleteAllDataRow(): ReactElement {
@@ -16,7 +17,7 @@ export function DeleteAllDataRow(): ReactElement {
 
   function handleConfirm(): void {
     setIsConfirming(false);
-    // The controller must let go of its trip first, or it would save the trip again.
+    // The controller must clear its trip first, or it would save the trip again.
     tripController.endTrip();
     tripController.dismissArrival();
     queryClient.clear();
@@ -37,7 +38,7 @@ export function DeleteAllDataRow(): ReactElement {
       />
       {isConfirming && (
         <ConfirmDialog
-          illustration="tidyUp"
+          illustration="deletion"
           title={t('deleteAll.confirmTitle')}
           message={t('deleteAll.confirmMessage')}
           confirmLabel={t('deleteAll.confirm')}

@@ -29,7 +29,7 @@ export function SearchHistoryRow(): ReactElement {
       />
       {isConfirming && (
         <ConfirmDialog
-          illustration="tidyUp"
+          illustration="deletion"
           title={t('history.confirmTitle')}
           message={t('history.confirmMessage')}
           confirmLabel={t('history.confirm')}

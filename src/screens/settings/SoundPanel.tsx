@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useRuntime, useStoredData } from '../../appContext';
 import { IconButton } from '../../components/IconButton';
 import { ListPanel } from '../../components/ListPanel';
-import { usePreviewPlayer } from '../../components/pickers/usePreviewPlayer';
-import { ValueSlider } from '../../components/pickers/ValueSlider';
 import { ToggleRow } from '../../components/ToggleRow';
+import { usePreviewPlayer } from '../../components/usePreviewPlayer';
 import { useStoreWriter } from '../../components/useStoreWriter';
+import { ValueSlider } from '../../components/ValueSlider';
 import { spacing } from '../../theme';
 
 const VOLUME_STEP = 0.05;

@@ -4,7 +4,7 @@ import timerFriends from '../../../assets/images/characters/timer-friends.webp';
 import { useRuntime, useStoredData } from '../../appContext';
 import { AppText } from '../../components/AppText';
 import { ChildLockReminder } from '../../components/ChildLockReminder';
-import { ChoiceTiles } from '../../components/ChoiceTiles';
+import { SelectionTiles } from '../../components/SelectionTiles';
 import { Columns } from '../../components/Columns';
 import { DashedRule } from '../../components/DashedRule';
 import { ErrorText } from '../../components/ErrorText';
@@ -18,9 +18,9 @@ import { MAX_TIMER_MIN, MIN_TIMER_MIN } from '../../domain/trip/limits';
 import type { ScreenProps } from '../../routes';
 import { colors } from '../../theme';
 import { MinuteStepper } from './MinuteStepper';
-import { QuickPicks } from './QuickPicks';
+import { DurationPresets } from './DurationPresets';
 
-const HERO = [{ source: timerFriends, width: 240, height: 120, overhang: 2 }];
+const HERO = [{ source: timerFriends, width: 240, height: 120, bottomOverflow: 2 }];
 const LIMITS = { min: MIN_TIMER_MIN, max: MAX_TIMER_MIN };
 const INITIAL_MINUTES = 30;
 
@@ -60,8 +60,11 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
                 <TripSummary durationSec={minutes * 60} />
               )}
             </Panel>
-            <Section title={t('timer.quickPicks')} note={t('timer.range', LIMITS)}>
-              <QuickPicks selectedMinutes={minutes} onPick={(picked) => setText(String(picked))} />
+            <Section title={t('timer.presets')} note={t('timer.range', LIMITS)}>
+              <DurationPresets
+                selectedMinutes={minutes}
+                onPick={(presetMinutes) => setText(String(presetMinutes))}
+              />
             </Section>
             <AppText color={colors.textSecondary} align="center">
               {t('timer.note')}
@@ -70,7 +73,7 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
         }
         second={
           <>
-            <ChoiceTiles />
+            <SelectionTiles />
             <ChildLockReminder />
           </>
         }

@@ -13,7 +13,7 @@ interface PlanAdviceProps {
   onRetry: () => void;
 }
 
-/** Why there is no estimate, or what the parent should know about the one that there is. */
+/** Why there is no estimate, or the warnings that apply to the estimate. */
 export function PlanAdvice({ plan, isApproximate, onRetry }: PlanAdviceProps): ReactElement | null {
   const { t } = useTranslation();
   const { system } = useServices();

@@ -5,7 +5,7 @@ import flag from '../../../assets/images/scenery/flag.webp';
 import { useRuntime } from '../../appContext';
 import { Button } from '../../components/Button';
 import { ChildLockReminder } from '../../components/ChildLockReminder';
-import { ChoiceTiles } from '../../components/ChoiceTiles';
+import { SelectionTiles } from '../../components/SelectionTiles';
 import { Columns } from '../../components/Columns';
 
 import { StateMessage } from '../../components/StateMessage';
@@ -20,7 +20,7 @@ import { PlanAdvice } from './PlanAdvice';
 import { useTripPlan } from './useTripPlan';
 
 const HERO = [
-  { source: car, width: 132, height: 99, overhang: 6 },
+  { source: car, width: 132, height: 99, bottomOverflow: 6 },
   { source: flag, width: 40, height: 60 },
 ];
 
@@ -37,7 +37,7 @@ export function TripPreviewScreen({ navigation, route }: ScreenProps<'TripPrevie
   const { isWide } = useLayout();
   // Read once: every write reloads the places, and a new object would restart the planning.
   const [place] = useState(() => getPlace(store, placeId));
-  const { plan, isApproximate, retry } = useTripPlan(place);
+  const { plan, isApproximate, retryPlanning } = useTripPlan(place);
   const canFollowLocation = ['locating', 'routing', 'ready'].includes(plan.status);
 
   const actions =
@@ -59,7 +59,7 @@ export function TripPreviewScreen({ navigation, route }: ScreenProps<'TripPrevie
         plan={plan}
         onChange={() => navigation.popTo('Search', { purpose })}
       />
-      <PlanAdvice plan={plan} isApproximate={isApproximate} onRetry={retry} />
+      <PlanAdvice plan={plan} isApproximate={isApproximate} onRetry={retryPlanning} />
       {purpose === 'changeDestination' && plan.status === 'ready' && (
         <StateMessage
           illustration="searchPrompt"
@@ -90,7 +90,7 @@ export function TripPreviewScreen({ navigation, route }: ScreenProps<'TripPrevie
           first={
             <>
               {destination}
-              <ChoiceTiles />
+              <SelectionTiles />
             </>
           }
           second={

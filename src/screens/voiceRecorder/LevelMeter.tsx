@@ -12,7 +12,7 @@ interface LevelMeterProps {
   direction: 'row' | 'row-reverse';
 }
 
-/** Bars that shrink with their age, so that speech seems to ripple outwards. */
+/** One bar for each of `levels`, scaled down by its age. */
 export function LevelMeter({ levels, direction }: LevelMeterProps): ReactElement {
   const backgroundColor = levels.length > 0 ? colors.coral : colors.surfaceMutedEdge;
   return (

@@ -10,7 +10,7 @@ import { colors } from '../../theme';
 const BUTTON_SIZE = 72;
 const RING_SIZE = 112;
 const RING_RADIUS = 51;
-/** The share of a second that is left blank at each end of its segment. */
+/** The fraction of a second that is left blank at each end of its segment. */
 const SEGMENT_INSET = 0.16;
 
 function getRingPoint(timeSec: number): string {

@@ -35,7 +35,7 @@ export function RecordingCard({
   const isRecording = state.status === 'recording';
   const { elapsedSec, levels } = isRecording ? state : { elapsedSec: 0, levels: [] };
   const outlineColor = isRecording ? colors.clockWedge : colors.buttonPrimary;
-  const status = t(isRecording ? 'recorder.recording' : 'recorder.ready', {
+  const statusText = t(isRecording ? 'recorder.recording' : 'recorder.ready', {
     seconds: Math.floor(elapsedSec),
     max: MAX_RECORDING_SEC,
   });
@@ -47,7 +47,7 @@ export function RecordingCard({
     >
       <SlotHeader
         slot={slot}
-        status={status}
+        status={statusText}
         statusColor={isRecording ? colors.danger : colors.textSecondary}
       >
         <IconButton
@@ -57,7 +57,7 @@ export function RecordingCard({
           onPress={onCancel}
         />
       </SlotHeader>
-      <View style={styles.stage}>
+      <View style={styles.controls}>
         <LevelMeter levels={levels} direction="row-reverse" />
         <RecordButton
           isRecording={isRecording}
@@ -83,7 +83,12 @@ export function RecordingCard({
 
 const styles = StyleSheet.create({
   face: { gap: spacing.s, padding: spacing.m - BORDER_WIDTH, borderWidth: BORDER_WIDTH },
-  stage: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.m },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.m,
+  },
   suggestion: {
     padding: spacing.m,
     borderRadius: radii.thumbnail,

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
-import { useFailureReporter, useMediaContext } from '../../components/pickers/useMediaContext';
+import { useFailureReporter } from '../../components/useFailureReporter';
+import { useMediaContext } from '../../components/useMediaContext';
 import type { RecordedClip, VoiceSlot } from '../../domain/voiceSet';
 import { removeClip } from '../../media/storedMedia';
 import { colors, spacing } from '../../theme';
@@ -13,7 +14,7 @@ interface SlotCardProps {
   slot: VoiceSlot;
   clip: RecordedClip | undefined;
   isPlaying: boolean;
-  isDisabled: boolean;
+  disabled: boolean;
   onOpen: () => void;
   onPlay: (path: string) => void;
   onStop: () => void;
@@ -24,7 +25,7 @@ export function SlotCard({
   slot,
   clip,
   isPlaying,
-  isDisabled,
+  disabled,
   onOpen,
   onPlay,
   onStop,
@@ -58,14 +59,14 @@ export function SlotCard({
                 icon={isPlaying ? 'stop' : 'play'}
                 tint="blue"
                 label={t(isPlaying ? 'recorder.stopPlaying' : 'recorder.play', labelValues)}
-                disabled={isDisabled}
+                disabled={disabled}
                 onPress={isPlaying ? onStop : () => onPlay(clip.path)}
               />
               <IconButton
                 icon="trash"
                 tint="red"
                 label={t('recorder.delete', labelValues)}
-                disabled={isDisabled}
+                disabled={disabled}
                 onPress={() => setIsConfirming(true)}
               />
             </>
@@ -74,14 +75,14 @@ export function SlotCard({
             icon="microphone"
             tint="yellow"
             label={t(clip ? 'recorder.openAgain' : 'recorder.open', labelValues)}
-            disabled={isDisabled}
+            disabled={disabled}
             onPress={onOpen}
           />
         </SlotHeader>
       </Panel>
       {isConfirming && (
         <ConfirmDialog
-          illustration="tidyUp"
+          illustration="deletion"
           title={t('recorder.deleteTitle')}
           message={t('recorder.deleteMessage', labelValues)}
           confirmLabel={t('delete')}

@@ -7,10 +7,10 @@ import { AppText } from '../../components/AppText';
 import { Columns } from '../../components/Columns';
 import { Panel } from '../../components/Panel';
 import { ParentScreen } from '../../components/ParentScreen';
-import { ProblemDialog } from '../../components/pickers/ProblemDialog';
-import { useFailureReporter } from '../../components/pickers/useMediaContext';
-import { usePreviewPlayer } from '../../components/pickers/usePreviewPlayer';
+import { ProblemDialog } from '../../components/ProblemDialog';
+import { useFailureReporter } from '../../components/useFailureReporter';
 import { useLayout } from '../../components/useLayout';
+import { usePreviewPlayer } from '../../components/usePreviewPlayer';
 import { VOICE_SLOTS, type CustomVoiceSet, type VoiceSlot } from '../../domain/voiceSet';
 import { colors, spacing } from '../../theme';
 import { RecordingCard } from './RecordingCard';
@@ -75,7 +75,7 @@ export function VoiceRecorderScreen(): ReactElement {
         slot={slot}
         clip={clip}
         isPlaying={clip?.path === playingId}
-        isDisabled={isBusy}
+        disabled={isBusy}
         onOpen={() => changeOpenSlot(slot)}
         onPlay={playClip}
         onStop={stopPreview}

@@ -102,14 +102,14 @@ const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'tripPreview-waitingCard',
+    name: 'tripPreview-unflippedCard',
     async reachState(app) {
       await startTimerTrip(app);
       await leaveJourney(app);
       await showEstimate(app);
       await app.advanceTime(30 * 60);
       await app.pressControl(app.t('common.start'));
-      await app.waitForText(app.t('waitingCard.title'));
+      await app.waitForText(app.t('unflippedCard.title'));
     },
   },
   {

@@ -4,8 +4,8 @@ import { useCallback, useRef, useState } from 'react';
 interface PreviewPlayer {
   /** The id of the preview that is playing, or null. */
   playingId: string | null;
-  /** Stops the previous preview. Settles as `play` does. */
-  startPreview: (id: string, play: (signal: AbortSignal) => Promise<void>) => Promise<void>;
+  /** Stops the previous preview. Settles as `playAudio` does. */
+  startPreview: (id: string, playAudio: (signal: AbortSignal) => Promise<void>) => Promise<void>;
   stopPreview: () => void;
 }
 
@@ -16,12 +16,15 @@ export function usePreviewPlayer(): PreviewPlayer {
   const stopPreview = useCallback(() => currentPlayback.current?.abort(), []);
   useFocusEffect(useCallback(() => stopPreview, [stopPreview]));
 
-  function startPreview(id: string, play: (signal: AbortSignal) => Promise<void>): Promise<void> {
+  function startPreview(
+    id: string,
+    playAudio: (signal: AbortSignal) => Promise<void>,
+  ): Promise<void> {
     stopPreview();
     const playback = new AbortController();
     currentPlayback.current = playback;
     setPlayingId(id);
-    return play(playback.signal).finally(() => {
+    return playAudio(playback.signal).finally(() => {
       if (currentPlayback.current === playback) setPlayingId(null);
     });
   }

@@ -14,7 +14,7 @@ import { useLayout } from './useLayout';
 import { useSelectedPuzzle, useSelectedVoice } from './useSelection';
 
 /** The chosen puzzle, voice and background. Each tile opens its chooser. */
-export function ChoiceTiles(): ReactElement {
+export function SelectionTiles(): ReactElement {
   const { t } = useTranslation(['app', 'content']);
   const navigation = useNavigation();
   const { isLargeText } = useLayout();
@@ -42,19 +42,19 @@ export function ChoiceTiles(): ReactElement {
   const align = isLargeText ? 'left' : 'center';
 
   return (
-    <Section title={t('preview.chooseTogether')}>
+    <Section title={t('preview.selectionTitle')}>
       <View style={[styles.tiles, !isLargeText && styles.row]}>
         {tiles.map(({ kind, name, picture }) => (
           <RaisedPressable
             key={kind}
             aria-label={`${t(`preview.${kind}`)}: ${name}`}
             radius={radii.card}
-            style={!isLargeText && styles.equalShare}
+            style={!isLargeText && styles.equalWidth}
             faceStyle={[styles.face, isLargeText && styles.wideFace]}
             onPress={() => navigation.navigate('Chooser', { kind })}
           >
             <View style={[styles.picture, isLargeText && styles.smallPicture]}>{picture}</View>
-            <View style={isLargeText && styles.equalShare}>
+            <View style={isLargeText && styles.equalWidth}>
               <AppText variant="small" color={colors.textSecondary} align={align} numberOfLines={1}>
                 {t(`preview.${kind}`)}
               </AppText>
@@ -72,7 +72,7 @@ export function ChoiceTiles(): ReactElement {
 const styles = StyleSheet.create({
   tiles: { gap: spacing.s },
   row: { flexDirection: 'row' },
-  equalShare: { flex: 1 },
+  equalWidth: { flex: 1 },
   face: { gap: spacing.xs, padding: 6 },
   wideFace: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
   picture: { aspectRatio: 1, borderRadius: radii.thumbnail + 1, overflow: 'hidden' },

@@ -7,19 +7,19 @@ import { useLayout } from '../../components/useLayout';
 import { formatDuration } from '../../i18n/formatters';
 import { colors, sizes, spacing } from '../../theme';
 
-const QUICK_PICK_MINUTES = [10, 15, 30, 45, 60, 120];
+const PRESET_MINUTES = [10, 15, 30, 45, 60, 120];
 
-interface QuickPicksProps {
+interface DurationPresetsProps {
   selectedMinutes: number | null;
   onPick: (minutes: number) => void;
 }
 
-export function QuickPicks({ selectedMinutes, onPick }: QuickPicksProps): ReactElement {
+export function DurationPresets({ selectedMinutes, onPick }: DurationPresetsProps): ReactElement {
   const { i18n } = useTranslation();
   const { isLargeText } = useLayout();
   return (
     <View role="radiogroup" style={styles.grid}>
-      {QUICK_PICK_MINUTES.map((minutes) => {
+      {PRESET_MINUTES.map((minutes) => {
         const isSelected = minutes === selectedMinutes;
         const label = formatDuration(i18n, minutes * 60);
         return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { StateMessage, type StateMessageProps } from '../StateMessage';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { StateMessage, type StateMessageProps } from './StateMessage';
 
 interface ProblemDialogProps extends Omit<StateMessageProps, 'children'> {
   /** The next step. Pressing it closes the dialog. */

@@ -5,14 +5,14 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { CARD_ASPECT_RATIO, RewardCard } from '../../components/RewardCard';
 import { useBackButton } from '../../components/useBackButton';
-import { useEasedValue } from '../../components/useEasedValue';
+import { useFadeIn } from '../../components/useFadeIn';
 import { useLayout } from '../../components/useLayout';
 import { formatDate } from '../../i18n/formatters';
 import type { EarnedCard } from '../../storage/earnedCards';
 import { colors, sizes, spacing } from '../../theme';
 
 /** One card, large, over the album. A tap anywhere closes it. */
-export function CardCloseUp({
+export function CardDetail({
   card,
   onClose,
 }: {
@@ -21,7 +21,7 @@ export function CardCloseUp({
 }): ReactElement {
   const { t, i18n } = useTranslation(['app', 'content']);
   const { width, height, isShort } = useLayout();
-  const opacity = useEasedValue(1, { durationMs: 250, from: 0 });
+  const opacity = useFadeIn();
   const cardWidth = Math.min(width * 0.84, height * (isShort ? 0.84 : 0.64) * CARD_ASPECT_RATIO);
   const title = t(`content:cards.${card.rewardCardId}`);
   useBackButton(onClose);

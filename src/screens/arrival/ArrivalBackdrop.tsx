@@ -23,14 +23,14 @@ function getRaysPath(centerX: number, centerY: number, radius: number): string {
   ).join('');
 }
 
-/** Arrival's still backdrop: rays from behind the picture, bunting and a hill. */
-export function Celebration(): ReactElement {
-  const screen = useLayout();
-  const { width, height, insets, isShort } = screen;
-  const { picture, stage, scale } = getArrivalLayout(screen);
+/** Arrival's static backdrop: rays from behind the picture, bunting and a hill. */
+export function ArrivalBackdrop(): ReactElement {
+  const screenLayout = useLayout();
+  const { width, height, insets, isShort } = screenLayout;
+  const { picture, cardColumn, scale } = getArrivalLayout(screenLayout);
   const minScale = width / STRIP.width;
   const buntingScale = Math.max(minScale, scale * (isShort ? 0.6 : 0.95));
-  const hillScale = Math.max(minScale, (stage.bottom + 100 + 50 * scale) / STRIP.hillHeight);
+  const hillScale = Math.max(minScale, (cardColumn.bottom + 100 + 50 * scale) / STRIP.hillHeight);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>

@@ -1,8 +1,8 @@
 import Slider, { type SliderProps } from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, sizes, spacing } from '../../theme';
-import { Icon, type IconName } from '../Icon';
+import { colors, sizes, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
 
 interface ValueSliderProps extends Omit<SliderProps, 'ref'> {
   label: string;
