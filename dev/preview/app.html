@@ -25,7 +25,7 @@
         flex-direction: column;
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        overflow: clip;
       }
       /* A phone draws neither scroll bars nor a focus ring around a text field. */
       * {

@@ -16,6 +16,8 @@ export interface ParentScreenProps {
   hero?: HeroPicture[];
   /** The main action. It stays in view, except where that would leave too little room to scroll. */
   footer?: ReactNode;
+  /** Lets a footer of one button move to the title bar of a short screen, and stay in view. */
+  isFooterCompact?: boolean;
   /** Lets the content use a wide screen's width: for `Columns` and grids. */
   isFullWidth?: boolean;
   isScrollEnabled?: boolean;
@@ -30,6 +32,7 @@ export function ParentScreen({
   titleControl,
   hero,
   footer,
+  isFooterCompact = false,
   isFullWidth = false,
   isScrollEnabled = true,
   onClose,
@@ -37,14 +40,15 @@ export function ParentScreen({
 }: ParentScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { insets, pageMargin, isShort, isNarrow, isLargeText, isTablet } = useLayout();
+  const { insets, pageMargin, isShort, isWide, isNarrow, isLargeText, isTablet } = useLayout();
   const horizontalPadding = {
     paddingLeft: insets.left + pageMargin,
     paddingRight: insets.right + pageMargin,
   };
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.m) };
   const maxWidth = isFullWidth ? sizes.twoColumnWidth : sizes.columnWidth;
-  const hasFooter = Boolean(footer);
+  const isFooterInTitleBar = isFooterCompact && isShort && isWide;
+  const hasFooter = Boolean(footer) && !isFooterInTitleBar;
   const isFooterPinned = hasFooter && !isShort && (isTablet || !isLargeText);
   const footerContent = hasFooter && <View style={styles.footer}>{footer}</View>;
 
@@ -62,12 +66,13 @@ export function ParentScreen({
           <AppText
             variant={isNarrow ? 'section' : 'title'}
             role="heading"
-            align="center"
+            align={isFooterInTitleBar ? 'left' : 'center'}
             style={[styles.title, !isLargeText && styles.centeredTitle]}
           >
             {title}
           </AppText>
         )}
+        {isFooterInTitleBar && <View style={styles.titleAction}>{footer}</View>}
       </View>
       <ScrollView
         scrollEnabled={isScrollEnabled}
@@ -96,6 +101,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sky,
   },
   title: { flex: 1 },
+  titleAction: { width: '48%' },
   centeredTitle: { marginRight: sizes.parentTarget + spacing.s },
   scrollContent: { flexGrow: 1 },
   // iOS shows what lies above the content while the scroll view bounces.

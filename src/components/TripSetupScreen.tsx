@@ -57,28 +57,28 @@ export function TripSetupScreen({
   }
 
   // The trip may have arrived while the parent was choosing, which leaves no puzzle to keep.
-  const buttons =
-    purpose === 'changeDestination' && hasOpenTrip ? (
-      <>
-        <Button
-          icon="puzzle-piece"
-          label={t('preview.keepPuzzle')}
-          disabled={!actions}
-          onPress={() => openJourney('redirectTrip')}
-        />
-        <Button
-          variant="secondary"
-          label={t('preview.newPuzzle')}
-          disabled={!actions}
-          onPress={() => openJourney('startTrip')}
-        />
-      </>
-    ) : (
-      <Button icon="play" label={t('common.start')} disabled={!actions} onPress={requestStart} />
-    );
+  const canKeepPuzzle = purpose === 'changeDestination' && hasOpenTrip;
+  const buttons = canKeepPuzzle ? (
+    <>
+      <Button
+        icon="puzzle-piece"
+        label={t('preview.keepPuzzle')}
+        disabled={!actions}
+        onPress={() => openJourney('redirectTrip')}
+      />
+      <Button
+        variant="secondary"
+        label={t('preview.newPuzzle')}
+        disabled={!actions}
+        onPress={() => openJourney('startTrip')}
+      />
+    </>
+  ) : (
+    <Button icon="play" label={t('common.start')} disabled={!actions} onPress={requestStart} />
+  );
 
   return (
-    <ParentScreen {...screenProps} footer={footer ?? buttons}>
+    <ParentScreen {...screenProps} footer={footer ?? buttons} isFooterCompact={!canKeepPuzzle}>
       {children}
       {isConfirming && (
         <ReplaceTripDialog

@@ -36,16 +36,23 @@ export function createAppDriver(
 ): AppDriver {
   const { t } = createI18n([language]);
 
+  // Playwright would retry a blocked click by scrolling, which changes the screenshots.
+  async function clickWhenUnblocked(control: Locator): Promise<void> {
+    await control.waitFor();
+    await root.getByTestId('touch-blocker').waitFor({ state: 'detached' });
+    await control.click();
+  }
+
   const driver: AppDriver = {
     page,
     t,
     // A dialog's control comes after the one of the same name that it covers.
     getControl: (name, role = 'button') => root.getByRole(role, { name }).last(),
-    pressControl: (name, role) => driver.getControl(name, role).click(),
+    pressControl: (name, role) => clickWhenUnblocked(driver.getControl(name, role)),
     waitForText: (text) => root.getByText(text).filter({ visible: true }).first().waitFor(),
     async enterGateAnswer(answer) {
       for (const digit of String(answer)) {
-        await root.getByRole('button', { name: digit, exact: true }).click();
+        await clickWhenUnblocked(root.getByRole('button', { name: digit, exact: true }));
       }
       await driver.pressControl(t('gate.submit'));
     },
@@ -59,16 +66,17 @@ export function createAppDriver(
     },
     async openSearch() {
       const startButton = driver.getControl(t('common.startTrip'));
-      await startButton.or(driver.getControl(t('home.startAnother'))).click();
+      await clickWhenUnblocked(startButton.or(driver.getControl(t('home.startAnother'))));
       await driver.passGate();
     },
     typeQuery: (query) => driver.getControl(t('search.fieldLabel'), 'textbox').fill(query),
     async pickPlace(name) {
       await driver.typeQuery(name);
       await driver.waitForText(t('common.mapCredit'));
-      await root.getByRole('button', { name }).first().click();
+      await clickWhenUnblocked(root.getByRole('button', { name }).first());
     },
     async openParentMenu() {
+      await root.getByTestId('touch-blocker').waitFor({ state: 'detached' });
       await driver.getControl(t('journey.parentMenu')).hover();
       await page.mouse.down();
       await root.getByTestId('gate-sum').waitFor();

@@ -22,6 +22,7 @@ export function ChooserScreen({ navigation, route }: ScreenProps<'Chooser'>): Re
     <ParentScreen
       title={t(`chooser.titles.${kind}`)}
       isFullWidth={isTablet || kind !== 'voice'}
+      isFooterCompact
       footer={<Button icon="check" label={t('chooser.done')} onPress={navigation.goBack} />}
     >
       <View style={isTablet && styles.centered}>

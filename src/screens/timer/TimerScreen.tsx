@@ -49,17 +49,19 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
       actions={actions}
     >
       <Columns
+        header={
+          <Panel>
+            <MinuteStepper text={text} onChangeText={setText} />
+            <DashedRule />
+            {minutes === null ? (
+              <ErrorText message={t('timer.rangeError', LIMITS)} />
+            ) : (
+              <TripSummary durationSec={minutes * 60} />
+            )}
+          </Panel>
+        }
         first={
           <>
-            <Panel>
-              <MinuteStepper text={text} onChangeText={setText} />
-              <DashedRule />
-              {minutes === null ? (
-                <ErrorText message={t('timer.rangeError', LIMITS)} />
-              ) : (
-                <TripSummary durationSec={minutes * 60} />
-              )}
-            </Panel>
             <Section title={t('timer.presets')} note={t('timer.range', LIMITS)}>
               <DurationPresets
                 selectedMinutes={minutes}

@@ -87,12 +87,8 @@ export function TripPreviewScreen({ navigation, route }: ScreenProps<'TripPrevie
     >
       {hasTwoColumns ? (
         <Columns
-          first={
-            <>
-              {destination}
-              <SelectionTiles />
-            </>
-          }
+          header={destination}
+          first={<SelectionTiles />}
           second={
             <>
               <ChildLockReminder />
