@@ -15,7 +15,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 }));
 jest.mock('@sayem314/react-native-keep-awake', () => ({ deactivateKeepAwake() {} }));
 jest.mock('react-native-audio-api', () => ({
-  ...jest.requireActual('react-native-audio-api/lib/commonjs/mock'),
+  ...jest.requireActual('react-native-audio-api/mock'),
   AudioManager: {
     setAudioSessionOptions() {},
     observeAudioInterruptions() {},

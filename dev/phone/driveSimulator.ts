@@ -4,7 +4,7 @@ import type { Services } from '../../src/services';
 import { createSimulatedCar } from '../standIns/simulatedCar';
 import { createSimulatedLocation } from '../standIns/simulatedLocation';
 
-// At a higher pace the car would pass 250 km/h, at which the app holds a fix back as implausible.
+// At a higher pace the car would pass 250 km/h, at which the app rejects a fix as implausible.
 const PACE_BY_MENU_TITLE = {
   'Drive: simulate on time': 1,
   'Drive: simulate at 4x speed': 4,
@@ -18,10 +18,10 @@ type DriveServices = Pick<Services, 'location' | 'placeService' | 'clock'>;
  * In the fake region the car is the default, because the phone is probably far from that region.
  * Permissions always come from the phone.
  */
-export function addDriveSimulator<Given extends DriveServices>(
-  services: Given,
+export function addDriveSimulator<BaseServices extends DriveServices>(
+  services: BaseServices,
   { isFakeRegion }: { isFakeRegion: boolean },
-): Given {
+): BaseServices {
   const car = createSimulatedCar(services.clock);
   const carLocation = createSimulatedLocation(car, services.clock);
   carLocation.conditions.permission = 'precise';

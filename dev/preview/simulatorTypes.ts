@@ -9,7 +9,7 @@ export interface Simulator {
   advanceTime: (durationMs: number) => void;
   /** From then on, only `advanceTime` moves simulated time. */
   stopClock: () => void;
-  /** Mutable. Applies only while Journey shows, so that a parent can take their time before it. */
+  /** Mutable. Applies only while Journey shows, so that the set-up screens run in real time. */
   driving: { speedFactor: number; pace: number };
 }
 

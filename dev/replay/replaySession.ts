@@ -11,7 +11,7 @@ import type { ReplayEvent, Scenario } from './scenario';
 
 type PlanCommand = 'startLocationTrip' | 'changeDestination';
 
-/** The app's trip controller on `services`, with the parent and the device played by events. */
+/** The app's trip controller on `services`, with events simulating the parent and the device. */
 export interface ReplaySession {
   /** A restart replaces the controller. */
   getController: () => TripController;
@@ -21,7 +21,7 @@ export interface ReplaySession {
   startTrip: (trip: Scenario['trip'], events: ReplayEvent[]) => Promise<void>;
   /** Applies `events` within the current second, after its fix. */
   applyEvents: (...events: ReplayEvent[]) => Promise<void>;
-  /** Moves on a second, then applies `events`, reports the fix and runs the timeouts. */
+  /** Advances one second, then applies `events`, reports the fix and runs the timeouts. */
   advanceSecond: (events: ReplayEvent[]) => Promise<void>;
 }
 

@@ -14,7 +14,7 @@ export interface ScriptedBackend extends PlaceService {
   waitForResponses: () => Promise<boolean>;
 }
 
-/** Answers route requests from `routeSource`, or without one as `setResponse` last said. */
+/** Answers route requests from `routeSource`, or else with the last `setResponse` value. */
 export function createScriptedBackend(
   clock: Clock,
   connectivity: ObservableValue<boolean>,
@@ -27,8 +27,9 @@ export function createScriptedBackend(
   async function playResponse(response: ScriptedResponse): Promise<RouteResponse> {
     const { etaSec, httpStatus, retryAfterSec, isTimedOut, delaySec } = response;
     if (isTimedOut) return new Promise(() => {});
-    if (delaySec)
+    if (delaySec) {
       await new Promise<void>((resolve) => clock.scheduleTimeout(resolve, delaySec * 1000));
+    }
     if (httpStatus) throw new BackendError(httpStatus, retryAfterSec);
     // Parsed as the HTTP client parses it, so that a negative time fails the request.
     return routeResponseSchema.parse({ trip: { summary: { time: etaSec, length: 0 } } });

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@child-travel-time/contract/coordinates';
 import type { RouteResponse } from '@child-travel-time/contract/route';
-import polyline from '@mapbox/polyline';
 import { getDistance } from 'geolib';
+import { buildRoute } from '../../src/domain/trip/route';
 import type { Clock, PlaceService } from '../../src/services';
 import { START_POSITION } from './fakePlaceService';
 
@@ -20,8 +20,8 @@ interface Waypoint extends Coordinates {
   speedMps: number;
 }
 
-export function createSimulatedCar(clock: Clock, startPosition = START_POSITION): SimulatedCar {
-  let position = startPosition;
+export function createSimulatedCar(clock: Clock): SimulatedCar {
+  let position = START_POSITION;
   let destination: Coordinates | null = null;
   let waypoints: Waypoint[] = [];
   let pace = 1;
@@ -75,19 +75,10 @@ export function createSimulatedCar(clock: Clock, startPosition = START_POSITION)
 }
 
 function listWaypoints({ trip }: RouteResponse): Waypoint[] {
-  return (trip.legs ?? []).flatMap(({ shape, maneuvers }) => {
-    const points = polyline.decode(shape, 6).map(([lat, lon]) => ({ lat, lon }));
-    return maneuvers.flatMap((maneuver) => {
-      const path = points.slice(maneuver.begin_shape_index, maneuver.end_shape_index + 1);
-      const lengthM = path.reduce(
-        (sumM, point, index) => sumM + measureDistanceM(path[index - 1] ?? point, point),
-        0,
-      );
-      if (lengthM === 0) return [];
-      const speedMps = lengthM / Math.max(1, maneuver.time);
-      return path.slice(1).map((point) => ({ ...point, speedMps }));
-    });
-  });
+  return (trip.legs ?? [])
+    .flatMap((leg) => buildRoute(leg)?.segments ?? [])
+    .filter((segment) => segment.durationSec > 0)
+    .map(({ end, lengthM, durationSec }) => ({ ...end, speedMps: lengthM / durationSec }));
 }
 
 // geolib rounds to whole metres by default, which would distort a slow car's one-second steps.

@@ -3,12 +3,12 @@ import type { Clock } from '../../src/services';
 const START_WALL_TIME_MS = Date.UTC(2027, 5, 12, 9);
 
 export interface SimulatedClock extends Clock {
-  /** Moves time on without running any timeout. */
+  /** Advances time without running any timeout. */
   advanceTime: (durationMs: number) => void;
   /** Runs the timeouts that are due, and returns whether there were any. */
   runDueTimeouts: () => boolean;
   shiftWallTime: (offsetMs: number) => void;
-  /** While suspended, as in the background, the monotonic clock and the timeouts stand still. */
+  /** While suspended, as in the background, the monotonic clock and the timeouts are frozen. */
   setSuspended: (isSuspended: boolean) => void;
   getTimeoutCount: () => number;
 }

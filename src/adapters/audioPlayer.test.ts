@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 import { createFakeMediaFiles } from '../../test/fakes/fakeMediaFiles';
@@ -12,7 +13,10 @@ function createGainNode() {
 /** Like the library's node, it resets `loopEnd` when it is given a buffer. */
 function createSourceNode() {
   return {
-    ...{ connect: jest.fn(), disconnect: jest.fn(), start: jest.fn(), stop: jest.fn() },
+    connect: jest.fn(),
+    disconnect: jest.fn(),
+    start: jest.fn(),
+    stop: jest.fn(),
     onEnded: null as (() => void) | null,
     loopEnd: 0,
     currentBuffer: null as unknown,
@@ -48,10 +52,6 @@ const TRACK = { assetId: 7, loopStartSec: 0.25, loopEndSec: 48.25 };
 const mediaFiles = createFakeMediaFiles();
 let player: AudioPlayer;
 let playback: AbortController;
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 function getSourceNode(): ReturnType<typeof createSourceNode> {
   return mockContext.createBufferSource.mock.results[0]?.value;

@@ -1,4 +1,5 @@
 import { nativeModules } from '../../test/nativeModules';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { AudioManager } from 'react-native-audio-api';
 import { createSpeechEngine } from './speechEngine';
 
@@ -8,10 +9,6 @@ jest.mock('react-native-audio-api', () => ({
 
 const { OfflineSpeech } = nativeModules;
 const engine = createSpeechEngine();
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 function createPendingPromise(): Promise<void> {
   return new Promise(() => {});

@@ -2,7 +2,7 @@ import { addWrongAnswer, getAnswer, getLockoutSec, NO_ATTEMPTS, pickChallenge } 
 
 const NOW_MS = 1_800_000_000_000;
 
-function answerWrongly(answerCount) {
+function addWrongAnswers(answerCount: number) {
   return Array.from({ length: answerCount }).reduce(
     (attempts) => addWrongAnswer(attempts, NOW_MS),
     NO_ATTEMPTS,
@@ -31,7 +31,7 @@ test('no answer is one repeated digit', () => {
 });
 
 test('two wrong answers leave the gate unlocked', () => {
-  expect(getLockoutSec(answerWrongly(2), NOW_MS)).toBe(0);
+  expect(getLockoutSec(addWrongAnswers(2), NOW_MS)).toBe(0);
 });
 
 test.each([
@@ -39,13 +39,13 @@ test.each([
   [29_999, 1],
   [30_000, 0],
 ])('%i ms after the third wrong answer the lockout is %i s', (elapsedMs, expectedSec) => {
-  expect(getLockoutSec(answerWrongly(3), NOW_MS + elapsedMs)).toBe(expectedSec);
+  expect(getLockoutSec(addWrongAnswers(3), NOW_MS + elapsedMs)).toBe(expectedSec);
 });
 
 test('a wall clock set back does not lengthen the lockout', () => {
-  expect(getLockoutSec(answerWrongly(3), NOW_MS - 3_600_000)).toBe(0);
+  expect(getLockoutSec(addWrongAnswers(3), NOW_MS - 3_600_000)).toBe(0);
 });
 
 test('the count of wrong answers starts again after a lockout', () => {
-  expect(getLockoutSec(answerWrongly(4), NOW_MS)).toBe(0);
+  expect(getLockoutSec(addWrongAnswers(4), NOW_MS)).toBe(0);
 });

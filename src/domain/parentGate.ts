@@ -20,7 +20,7 @@ export type GateAttempts = z.infer<typeof gateAttemptsSchema>;
 
 export const NO_ATTEMPTS: GateAttempts = { wrongAnswerCount: 0, lockedAtMs: null };
 
-// No answer is 22 or 33, which a child who hammers one key would type.
+// No answer is 22 or 33, which pressing one key twice would enter.
 const CHALLENGES: GateChallenge[] = OPERANDS.flatMap((first) =>
   OPERANDS.map((second) => ({ first, second })),
 ).filter((challenge) => getAnswer(challenge) % 11 !== 0);

@@ -3,7 +3,7 @@ import { createObservableValue, type ObservableValue } from './observableValue';
 /** After a longer dialog, the phone has probably been locked or handed over meanwhile. */
 const MAX_DIALOG_DURATION_MS = 300_000;
 
-/** Its value is true from a right answer at the parent gate until it is revoked. */
+/** Its value is true from a correct answer at the parent gate until it is revoked. */
 export interface ParentPass extends ObservableValue<boolean> {
   grantPass: () => void;
   revokePass: () => void;

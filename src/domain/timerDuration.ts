@@ -1,6 +1,6 @@
 import { MAX_TIMER_MIN, MIN_TIMER_MIN } from './trip/limits';
 
-/** The minutes that `text` names, or null unless it is a whole number within the limits. */
+/** Null unless `text` is an integer from `MIN_TIMER_MIN` to `MAX_TIMER_MIN`. */
 export function parseTimerMinutes(text: string): number | null {
   if (!/^\s*\d+\s*$/.test(text)) return null;
   const minutes = Number(text);

@@ -33,6 +33,6 @@ test('zooming out in a corner keeps the crop inside the photo', () => {
   expect(zoomCrop(landscape, cornerCrop, 1)).toEqual({ x: 1000, y: 0, size: 2000 });
 });
 
-test('roundCrop rounds down to even pixels', () => {
-  expect(roundCrop({ x: 3.9, y: 4, size: 2049.5 })).toEqual({ x: 2, y: 4, size: 2048 });
+test('roundCrop rounds down to whole pixels', () => {
+  expect(roundCrop({ x: 3.9, y: 4, size: 2049.5 })).toEqual({ x: 3, y: 4, size: 2049 });
 });

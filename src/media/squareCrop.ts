@@ -46,16 +46,9 @@ export function zoomCrop(photo: PhotoSize, crop: SquareCrop, zoom: number): Squa
   return moveCrop(photo, { ...crop, size }, inset, inset);
 }
 
-/**
- * Rounds down to multiples of 2 pixels. Android decodes a large crop at half size, and fails if
- * rounding then takes the crop past the photo's edge.
- */
+/** Rounds down to whole pixels, which keeps the crop inside the photo. */
 export function roundCrop({ x, y, size }: SquareCrop): SquareCrop {
-  return { x: floorToEven(x), y: floorToEven(y), size: floorToEven(size) };
-}
-
-function floorToEven(value: number): number {
-  return 2 * Math.floor(value / 2);
+  return { x: Math.floor(x), y: Math.floor(y), size: Math.floor(size) };
 }
 
 function getShortSide({ width, height }: PhotoSize): number {

@@ -1,4 +1,4 @@
-import { advanceTime, createSoundHarness, finishMessage } from '../../test/sound/soundHarness';
+import { advanceTime, createSoundHarness, waitForMessageEnd } from '../../test/sound/soundHarness';
 
 function createGermanHarness(offlineLanguages = ['de']) {
   return createSoundHarness({ languageTags: ['de-AT'], offlineLanguages });
@@ -17,7 +17,7 @@ test.each([
   });
   harness.updateTrip({ displayedMinutes });
   harness.sound.announceRemainingTime();
-  await finishMessage();
+  await waitForMessageEnd();
   expect(harness.speechEngine.utterances.map(({ text }) => text)).toEqual([expected]);
   expect(harness.listVoiceClipNames()).toEqual([]);
 });
@@ -56,9 +56,9 @@ test('a voice installed in the system settings is found on return', async () => 
 test('a stopped utterance is not replaced by a clip', async () => {
   const harness = await createGermanHarness();
   harness.queueVoice('start');
-  await advanceTime(1_000);
+  await advanceTime(1);
   harness.appState.setValue('background');
-  await finishMessage();
+  await waitForMessageEnd();
   expect(harness.speechEngine.utterances.map(({ state }) => state)).toEqual(['aborted']);
   expect(harness.listVoiceClipNames()).toEqual([]);
 });
@@ -68,7 +68,7 @@ describe.each(['reject', 'hang'] as const)('an engine whose behavior is to %s', 
     const harness = await createGermanHarness();
     harness.speechEngine.behavior = behavior;
     harness.queueVoice('start');
-    await advanceTime(30_000);
+    await advanceTime(30);
     return harness;
   }
 

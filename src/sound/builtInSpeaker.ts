@@ -40,7 +40,7 @@ export function createBuiltInSpeaker(
     try {
       setEngineVoice(await speechEngine.findOfflineVoice(regionalTag ?? appLanguage));
     } catch (error) {
-      logger.logWarning('The speech engine failed to list its voices.', error);
+      logger.logWarning('Failed to list the voices of the speech engine', error);
     }
   }
 
@@ -53,7 +53,7 @@ export function createBuiltInSpeaker(
     const cancelTimeout = clock.scheduleTimeout(() => utterance.abort(), SPEECH_TIMEOUT_MS);
     await speechEngine.speakText(text, options, utterance.signal).finally(cancelTimeout);
     if (utterance.signal.aborted && !signal.aborted) {
-      throw new Error(`The utterance did not end within ${SPEECH_TIMEOUT_MS} ms.`);
+      throw new Error(`Utterance timed out after ${SPEECH_TIMEOUT_MS} ms`);
     }
   }
 
@@ -68,7 +68,7 @@ export function createBuiltInSpeaker(
       try {
         return await speakWithTimeout(text, options, signal);
       } catch (error) {
-        logger.logWarning('The speech engine failed; the bundled clips replace it.', error);
+        logger.logWarning('Failed to speak a line; falling back to the bundled clips', error);
         setEngineVoice(null);
       }
     }

@@ -19,7 +19,9 @@ export function createEffectPlayer({
       playbacks.add(playback);
       audioPlayer
         .playClip({ assetId: SOUND_EFFECTS[effectId] }, playback.signal)
-        .catch((error: unknown) => logger.logWarning(`Effect ${effectId} failed to play.`, error))
+        .catch((error: unknown) =>
+          logger.logWarning(`Failed to play the effect ${effectId}`, error),
+        )
         .finally(() => playbacks.delete(playback));
     },
     stopEffects: () => playbacks.forEach((playback) => playback.abort()),

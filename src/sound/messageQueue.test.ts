@@ -1,13 +1,13 @@
-import { advanceTime, createSoundHarness, finishMessage } from '../../test/sound/soundHarness';
+import { advanceTime, createSoundHarness, waitForMessageEnd } from '../../test/sound/soundHarness';
 
 test('a message that waited over a minute in the background is discarded', async () => {
   const { appState, queueVoice, listVoiceClipNames } = await createSoundHarness();
   queueVoice('start');
   appState.setValue('background');
-  await advanceTime(61_000);
+  await advanceTime(61);
 
   appState.setValue('active');
-  await finishMessage();
+  await waitForMessageEnd();
 
   expect(listVoiceClipNames()).toEqual([]);
 });
@@ -16,13 +16,13 @@ test('a progress message that played late suppresses the next one within 90 s', 
   const { sound, revealPiece, listVoiceClipNames } = await createSoundHarness();
   sound.setChildScreenVisible(false);
   revealPiece(1);
-  await advanceTime(50_000);
+  await advanceTime(50);
   sound.setChildScreenVisible(true);
-  await advanceTime(40_000);
+  await advanceTime(40);
   const playedClipNames = listVoiceClipNames();
 
   revealPiece(2);
-  await finishMessage();
+  await waitForMessageEnd();
 
   expect(playedClipNames).not.toEqual([]);
   expect(listVoiceClipNames()).toEqual(playedClipNames);
@@ -31,7 +31,7 @@ test('a progress message that played late suppresses the next one within 90 s', 
 test('the arrival lets the playing message finish', async () => {
   const { sound, queueVoice, revealPiece } = await createSoundHarness();
   queueVoice('start');
-  await advanceTime(600);
+  await advanceTime(0.6);
 
   revealPiece(10, 'arrived');
   await advanceTime(0);

@@ -1,16 +1,16 @@
 import type { Clock } from '../services';
 import type { MessageKind } from './voiceMessages';
 
-/** A piece settles in 600 ms and the car rolls for 1.2 s. */
+/** The piece's animation takes 600 ms, and the car's 1.2 s. */
 const PIECE_ANIMATION_MS = 1_800;
 const MESSAGE_CHIME_MS = 500;
 
-/** After a longer wait, the trip's catch-up brings a more current message than these. */
+/** A message of `EXPIRING_KINDS` that has waited longer is stale and is discarded. */
 const MAX_WAIT_MS = 60_000;
-const PERISHABLE_KINDS: MessageKind[] = ['remainingTime', 'start', 'progress'];
+const EXPIRING_KINDS: MessageKind[] = ['remainingTime', 'start', 'progress'];
 /**
  * The trip queues progress messages 90 s apart, but one can wait behind a call or another screen.
- * The margin allows for the different lead-ins of two messages that are on time.
+ * The margin allows for the different chime delays of two messages that are on time.
  */
 const MIN_PROGRESS_INTERVAL_MS = 85_000;
 
@@ -22,7 +22,7 @@ const PRIORITIES: Record<MessageKind, number> = {
   arrived: 4,
 };
 
-/** Plays messages in turn. At most one waits, because only the latest news is worth saying. */
+/** Plays messages sequentially. At most one waits, because a newer message supersedes it. */
 export interface MessageQueue {
   /** Replaces the waiting message, unless that one has a higher priority. */
   enqueueMessage: (kind: MessageKind) => void;
@@ -61,7 +61,7 @@ export function createMessageQueue(options: {
     const nowMs = clock.getWallTimeMs();
     const isStale =
       waitingKind !== null &&
-      PERISHABLE_KINDS.includes(waitingKind) &&
+      EXPIRING_KINDS.includes(waitingKind) &&
       nowMs - enqueuedAtMs > MAX_WAIT_MS;
     // The absolute value keeps a wall clock that was set back from silencing the voice.
     const isRepeat =

@@ -1,4 +1,4 @@
-import { advanceTime, createSoundHarness, finishMessage } from '../../test/sound/soundHarness';
+import { advanceTime, createSoundHarness, waitForMessageEnd } from '../../test/sound/soundHarness';
 import { MUSIC_TRACKS } from '../content/music';
 
 let harness: Awaited<ReturnType<typeof createSoundHarness>>;
@@ -30,32 +30,32 @@ test('a change of volume applies without a restart', () => {
 test('the music dips by 10 dB under the voice', async () => {
   harness.updatePreferences({ musicVolume: 1 });
   harness.queueVoice('start');
-  await advanceTime(1_000);
+  await advanceTime(1);
   expect(20 * Math.log10(harness.audioPlayer.getMusicGain())).toBeCloseTo(-10);
 });
 
 test('the music returns to its volume after the voice', async () => {
   harness.queueVoice('start');
-  await finishMessage();
+  await waitForMessageEnd();
   expect(harness.audioPlayer.getMusicGain()).toBe(0.7);
 });
 
 test('the track changes after exactly two loops', async () => {
   const [{ loopStartSec, loopEndSec }] = MUSIC_TRACKS;
-  await advanceTime(150_000);
+  await advanceTime(150);
   const [first, second] = harness.audioPlayer.playedMusic;
   const expectedMs = 2 * (loopEndSec - loopStartSec) * 1000;
   expect(Number(second?.startedAtMs) - Number(first?.startedAtMs)).toBe(expectedMs);
 });
 
 test('every track plays before the first one returns', async () => {
-  await advanceTime(15 * 60_000);
+  await advanceTime(15 * 60);
   const names = listTrackNames();
   expect(names.indexOf(names[0] ?? '', 1)).toBe(MUSIC_TRACKS.length);
 });
 
 test('only one track plays at a time', async () => {
-  await advanceTime(15 * 60_000);
+  await advanceTime(15 * 60);
   expect(harness.audioPlayer.playedMusic.filter(({ state }) => state === 'playing')).toHaveLength(
     1,
   );
@@ -63,13 +63,13 @@ test('only one track plays at a time', async () => {
 
 test('stopped music does not rotate', async () => {
   harness.updatePreferences({ musicOn: false });
-  await advanceTime(15 * 60_000);
+  await advanceTime(15 * 60);
   expect(listTrackNames()).toHaveLength(1);
 });
 
 test('the rotation continues past an unreadable track', async () => {
   harness.audioPlayer.unreadableNames.add('audio/music/waltz.mp3');
-  await advanceTime(200_000);
+  await advanceTime(200);
   expect(listTrackNames()).toEqual(['audio/music/meadow.mp3', 'audio/music/stroll.mp3']);
 });
 

@@ -21,7 +21,7 @@ export function createMusicPlayer({
     const playback = new AbortController();
     audioPlayer
       .playMusic(track, playback.signal)
-      .catch((error: unknown) => logger.logWarning('A music track failed to play.', error));
+      .catch((error: unknown) => logger.logWarning('Failed to play a music track', error));
 
     // Each loop ends on a rest, so the change of track cuts no note.
     const durationMs = (track.loopEndSec - track.loopStartSec) * LOOPS_PER_TRACK * 1000;

@@ -1,4 +1,4 @@
-import { advanceTime, createSoundHarness, finishMessage } from '../../test/sound/soundHarness';
+import { advanceTime, createSoundHarness, waitForMessageEnd } from '../../test/sound/soundHarness';
 
 const START_CLIPS = ['bunny/greeting', 'bunny/start', 'bunny/songsLeft4'];
 const ARRIVAL_CLIPS = ['bunny/arrived', 'bunny/reward'];
@@ -8,7 +8,7 @@ let harness: Awaited<ReturnType<typeof createSoundHarness>>;
 /** Returns while the first of the start message's three clips plays. */
 async function beginStartMessage(): Promise<void> {
   harness.queueVoice('start');
-  await advanceTime(1_000);
+  await advanceTime(1);
 }
 
 function getLastClipState(): string | undefined {
@@ -31,28 +31,28 @@ describe('a new piece', () => {
 
   test('is announced 1.8 s after its chime', async () => {
     harness.revealPiece(1);
-    await finishMessage();
+    await waitForMessageEnd();
     const [chime, firstLine] = harness.audioPlayer.playedClips;
     expect(Number(firstLine?.startedAtMs) - Number(chime?.startedAtMs)).toBe(1_800);
   });
 
   test('only chimes when no message is queued for it', async () => {
     harness.revealPiece(1, null);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual(['effects/newPiece']);
   });
 
   test('is announced by the selected voice', async () => {
     harness.updatePreferences({ voiceSetId: 'bear' });
     harness.revealPiece(1);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(listPieceCounts()).toEqual(['bear/piecesLeft9']);
   });
 
   test('only chimes when the voice is off', async () => {
     harness.updatePreferences({ voiceOn: false });
     harness.revealPiece(1);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual(['effects/newPiece']);
   });
 });
@@ -60,14 +60,14 @@ describe('a new piece', () => {
 describe('the order of messages', () => {
   test('a message without a piece follows a chime of its own', async () => {
     harness.queueVoice('start');
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual(['effects/message', ...START_CLIPS]);
   });
 
   test('a message waits for the one that is playing', async () => {
     await beginStartMessage();
     harness.revealPiece(2);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames().slice(0, 4)).toEqual([...START_CLIPS, 'bunny/piecesLeft8']);
   });
 
@@ -76,21 +76,21 @@ describe('the order of messages', () => {
     harness.revealPiece(1);
     harness.revealPiece(2);
     harness.revealPiece(3, null);
-    await advanceTime(60_000);
+    await advanceTime(60);
     expect(listPieceCounts()).toEqual(['bunny/piecesLeft7']);
   });
 
   test('a progress message does not replace a waiting "almost there"', async () => {
     harness.revealPiece(8, 'almostThere');
     harness.revealPiece(9);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()[0]).toBe('bunny/almostThere');
   });
 
   test('arrival replaces the chime and the waiting message', async () => {
     harness.revealPiece(9);
     harness.revealPiece(10, 'arrived');
-    await advanceTime(60_000);
+    await advanceTime(60);
     expect(harness.listClipNames()).toEqual([
       'effects/newPiece',
       'effects/arrival',
@@ -102,7 +102,7 @@ describe('the order of messages', () => {
     harness.audioPlayer.unreadableNames.add('audio/bunny/greeting.mp3');
     await beginStartMessage();
     harness.revealPiece(1);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(listPieceCounts()).toEqual(['bunny/piecesLeft9']);
   });
 
@@ -110,7 +110,7 @@ describe('the order of messages', () => {
     const values: boolean[] = [];
     harness.sound.isSpeaking.subscribe(() => values.push(harness.sound.isSpeaking.getSnapshot()));
     harness.queueVoice('start');
-    await finishMessage();
+    await waitForMessageEnd();
     expect(values).toEqual([true, false]);
   });
 });
@@ -125,7 +125,7 @@ test.each<[string, () => void]>([
   await beginStartMessage();
   harness.queueVoice('progress');
   applyChange();
-  await advanceTime(60_000);
+  await advanceTime(60);
   expect(harness.listVoiceClipNames()).toEqual(['bunny/greeting']);
   expect(getLastClipState()).toBe('aborted');
 });
@@ -149,7 +149,7 @@ describe.each<[string, (isBlocked: boolean) => void]>([
   test('silences new pieces', async () => {
     setBlocked(true);
     harness.revealPiece(1);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual([]);
   });
 
@@ -163,7 +163,7 @@ describe.each<[string, (isBlocked: boolean) => void]>([
     await beginStartMessage();
     setBlocked(true);
     setBlocked(false);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()).toEqual(['bunny/greeting', ...START_CLIPS]);
   });
 
@@ -172,16 +172,16 @@ describe.each<[string, (isBlocked: boolean) => void]>([
     harness.revealPiece(1);
     setBlocked(false);
     harness.revealPiece(5);
-    await advanceTime(60_000);
+    await advanceTime(60);
     expect(listPieceCounts()).toEqual(['bunny/piecesLeft5']);
   });
 
   test('postpones the arrival sounds', async () => {
     setBlocked(true);
     harness.revealPiece(10, 'arrived');
-    await finishMessage();
+    await waitForMessageEnd();
     setBlocked(false);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual(['effects/arrival', ...ARRIVAL_CLIPS]);
   });
 });
@@ -197,10 +197,10 @@ describe('night mode', () => {
     harness.updateTrip({ isNightMode: true });
     harness.revealPiece(9);
     harness.sound.announceRemainingTime();
-    await finishMessage();
+    await waitForMessageEnd();
     harness.revealPiece(10, 'arrived');
     harness.sound.playEffect('cardFlip');
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual([]);
   });
 
@@ -214,7 +214,7 @@ describe('night mode', () => {
     harness.updateTrip({ isNightMode: true });
     harness.revealPiece(1);
     harness.updateTrip({ isNightMode: false });
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual([]);
   });
 });
@@ -223,25 +223,25 @@ describe('a tap on the car', () => {
   test('is answered once, however often it is repeated', async () => {
     for (let tapIndex = 0; tapIndex < 6; tapIndex += 1) {
       harness.sound.announceRemainingTime();
-      await advanceTime(400);
+      await advanceTime(0.4);
     }
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual(['effects/message', 'bunny/songsLeft4']);
   });
 
   test('is answered again after the answer has ended', async () => {
     harness.sound.announceRemainingTime();
-    await finishMessage();
+    await waitForMessageEnd();
     harness.updateTrip({ displayedMinutes: 9 });
     harness.sound.announceRemainingTime();
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()).toEqual(['bunny/songsLeft4', 'bunny/songsLeft3']);
   });
 
   test('says that the trip is paused', async () => {
     harness.updateTrip({ state: 'paused' });
     harness.sound.announceRemainingTime();
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()).toEqual(['bunny/paused']);
   });
 });

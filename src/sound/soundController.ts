@@ -101,7 +101,7 @@ export function createSoundController(dependencies: SoundDependencies): SoundCon
     musicPlayer.setPlaying(isPreviewAudible || (musicOn && isTripAudible()));
   }
 
-  /** Brings every player in line with the trip, the preferences and the device's state. */
+  /** Synchronises every player with the trip, the preferences and the device's state. */
   function updatePlayback(): void {
     if (isArrivalEffectPending && isTripAudible()) {
       isArrivalEffectPending = false;

@@ -1,4 +1,4 @@
-import { createSoundHarness, finishMessage } from '../../test/sound/soundHarness';
+import { createSoundHarness, waitForMessageEnd } from '../../test/sound/soundHarness';
 
 const customVoiceSet = {
   id: 'family',
@@ -23,33 +23,33 @@ beforeEach(async () => {
 describe('a custom voice set', () => {
   test('plays the clip recorded for the slot', async () => {
     harness.revealPiece(1);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()).toEqual(['progress.wav']);
   });
 
   test('plays the built-in message for a slot without a clip', async () => {
     harness.revealPiece(8, 'almostThere');
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()).toContain('bunny/almostThere');
   });
 
   test('plays the built-in message for an unreadable clip', async () => {
     harness.audioPlayer.unreadableNames.add('progress.wav');
     harness.revealPiece(1);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()).toContain('bunny/piecesLeft9');
   });
 
   test('leaves the answer to a tap to the built-in voice', async () => {
     harness.sound.announceRemainingTime();
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()).toEqual(['bunny/songsLeft4']);
   });
 
   test('is silent while a built-in voice is selected', async () => {
     harness.updatePreferences({ voiceSetId: 'bear' });
     harness.revealPiece(10, 'arrived');
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listVoiceClipNames()).toEqual(['bear/arrived', 'bear/reward']);
   });
 });
@@ -57,13 +57,13 @@ describe('a custom voice set', () => {
 describe('a preview', () => {
   test('of a built-in voice plays its greeting and a sample', async () => {
     void harness.sound.previewVoice('bear', preview.signal);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual(['bear/greeting', 'bear/songsLeft3']);
   });
 
   test('of the custom set plays its first recorded clip', async () => {
     void harness.sound.previewVoice('family', preview.signal);
-    await finishMessage();
+    await waitForMessageEnd();
     expect(harness.listClipNames()).toEqual(['progress.wav']);
   });
 

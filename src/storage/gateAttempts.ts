@@ -2,7 +2,7 @@ import { createObservableValue, type WritableValue } from '../domain/observableV
 import { gateAttemptsSchema, NO_ATTEMPTS, type GateAttempts } from '../domain/parentGate';
 import { selectRows, type StorageContext } from './sql';
 
-/** The attempts at the parent gate. They hold in memory even when they cannot be saved. */
+/** The attempts at the parent gate. They are kept in memory even when they cannot be saved. */
 export function createGateAttempts(context: StorageContext): WritableValue<GateAttempts> {
   const [storedAttempts] = selectRows(context, gateAttemptsSchema, 'SELECT * FROM parentGate');
   const attempts = createObservableValue(storedAttempts ?? NO_ATTEMPTS);
@@ -16,7 +16,7 @@ export function createGateAttempts(context: StorageContext): WritableValue<GateA
       );
     } catch (error) {
       // A full disk must not lock the parent out.
-      context.logger.logWarning('Saving the parent gate attempts failed', error);
+      context.logger.logWarning('Failed to save the parent gate attempts', error);
     }
   });
   return attempts;

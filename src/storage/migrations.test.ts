@@ -9,11 +9,11 @@ import { migrateDatabase } from './migrations';
 import { createStore } from './store';
 import { loadLatestTrip } from './trips';
 
-function getFixturePath(version) {
+function getFixturePath(version: number) {
   return path.join(__dirname, `../../test/fixtures/database-v${version}.sql`);
 }
 
-async function migrateFixture(version) {
+async function migrateFixture(version: number) {
   const connection = new (await initSqlJs()).Database();
   connection.exec(readFileSync(getFixturePath(version), 'utf8'));
   const database = createSqlJsDatabase(connection);

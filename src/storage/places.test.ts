@@ -1,7 +1,6 @@
 import { createFakePlaceService } from '../../dev/standIns/fakePlaceService';
 import { createSimulatedDevice } from '../../dev/standIns/simulatedDevice';
 import { createStorageContext } from '../../test/storage/createStorageContext';
-import { MAX_PLACE_COUNT } from '../domain/place';
 import { createQueryClient } from '../trip/backendQueries';
 import { createTripController } from '../trip/tripController';
 import {
@@ -19,9 +18,9 @@ const createPoint = (index: number) => ({ label: `Place ${index}`, lat: 50, lon:
 const listLabels = (context: StorageContext) => listPlaces(context).map((place) => place.label);
 
 /** Returns the id of the least recently used place, "Place 0". */
-function fillToLimit(context: StorageContext): string {
+function seedPlacesToLimit(context: StorageContext): string {
   const oldestId = savePlace(context, createPoint(0));
-  for (let index = 1; index < MAX_PLACE_COUNT; index += 1) savePlace(context, createPoint(index));
+  for (let index = 1; index < 50; index += 1) savePlace(context, createPoint(index));
   return oldestId;
 }
 
@@ -49,24 +48,24 @@ test('a label with SQL syntax is stored as text', async () => {
   expect(listLabels(context)).toEqual([label]);
 });
 
-test('a place past the limit evicts the least recently used one', async () => {
+test('the 51st place evicts the least recently used one', async () => {
   const context = await createStorageContext();
-  fillToLimit(context);
+  seedPlacesToLimit(context);
   savePlace(context, createPoint(99));
-  expect(listLabels(context)).toHaveLength(MAX_PLACE_COUNT);
+  expect(listLabels(context)).toHaveLength(50);
   expect(listLabels(context)).not.toContain('Place 0');
 });
 
 test('a favourite is never evicted', async () => {
   const context = await createStorageContext();
-  setPlaceKind(context, fillToLimit(context), 'favorite');
+  setPlaceKind(context, seedPlacesToLimit(context), 'favorite');
   savePlace(context, createPoint(99));
   expect(listLabels(context).slice(-2)).toEqual(['Place 2', 'Place 0']);
 });
 
 test("the open trip's place is never evicted", async () => {
   const context = await createStorageContext();
-  fillToLimit(context);
+  seedPlacesToLimit(context);
   const device = createSimulatedDevice(context.clock, createFakePlaceService());
   const controller = createTripController({ ...context, ...device }, createQueryClient());
   controller.startTimerTrip(10, listPlaces(context).at(-1) ?? null);
@@ -78,7 +77,7 @@ test("the open trip's place is never evicted", async () => {
 test('the home is never evicted', async () => {
   const context = await createStorageContext();
   saveHome(context, { label: 'Home', lat: 1, lon: 1 });
-  fillToLimit(context);
+  seedPlacesToLimit(context);
   expect(listLabels(context).slice(-2)).toEqual(['Place 1', 'Home']);
 });
 

@@ -11,7 +11,7 @@ test('a save changes only the given preferences', async () => {
 test.each([
   ['out of range', '7'],
   ['not JSON', '{'],
-])('a value that is %s costs only that preference', async (_description, value) => {
+])('a value that is %s resets only that preference', async (_description, value) => {
   const context = await createStorageContext();
   savePreferences(context, { unit: 'mi' });
   context.database.execute("INSERT INTO preferences VALUES ('musicVolume', ?)", [value]);

@@ -3,7 +3,7 @@ import { preferencesSchema, type Preferences } from '../domain/preferences';
 import { jsonColumnSchema } from './jsonColumn';
 import { selectRows, type StorageContext } from './sql';
 
-// One row for each preference, so that an invalid value costs only that preference.
+// One row for each preference, so that an invalid value resets only that preference.
 const rowSchema = z
   .object({ name: z.string(), value: jsonColumnSchema })
   .transform((row): unknown => ({ [row.name]: row.value }))

@@ -1,5 +1,4 @@
 import { createStorageContext } from '../../test/storage/createStorageContext';
-import { MAX_SEARCH_ENTRY_COUNT } from '../domain/place';
 import { clearSearchEntries, listSearchEntries, saveSearchEntry } from './searchEntries';
 import type { StorageContext } from './sql';
 
@@ -21,8 +20,8 @@ test('a repeated query replaces the earlier one, whatever its case', async () =>
   expect(listQueries(context)).toEqual(['Ärzte', 'farm']);
 });
 
-test('an entry past the limit evicts the oldest one', async () => {
-  const queries = Array.from({ length: MAX_SEARCH_ENTRY_COUNT + 1 }, (_, index) => `q${index}`);
+test('the 31st entry evicts the oldest one', async () => {
+  const queries = Array.from({ length: 31 }, (_, index) => `q${index}`);
   expect(listQueries(await createContextWithQueries(queries))).toEqual(queries.slice(1).reverse());
 });
 

@@ -64,7 +64,7 @@ export function replaceTripRoute(
   ]);
 }
 
-/** Makes way for a new trip when the open one could not be loaded, because its row is invalid. */
+/** Frees the `oneOpenTrip` index when the open trip has an invalid row and was not loaded. */
 export function endOpenTrip({ database }: StorageContext): void {
   database.execute(
     `UPDATE trips SET state = 'ended', destinationLat = NULL, destinationLon = NULL

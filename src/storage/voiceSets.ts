@@ -27,7 +27,7 @@ export function saveClip(context: StorageContext, slot: VoiceSlot, clip: Recorde
   return id;
 }
 
-/** The last clip takes the voice set with it, which restores the default voice if it was selected. */
+/** Deleting the last clip deletes the voice set, and resets `voiceSetId` if it was selected. */
 export function deleteClip(context: StorageContext, slot: VoiceSlot): void {
   const voiceSet = loadCustomVoiceSet(context);
   if (!voiceSet) return;

@@ -9,7 +9,7 @@ const ACCURATE_FIX_TIMEOUT_MS = 3000;
 
 type PositionServices = Pick<Services, 'location' | 'clock'>;
 
-/** The first valid fix, or null after 10 s without one. It does not ask for the permission. */
+/** The fix that `waitForFix` selects, or null on timeout. It does not request the permission. */
 export function getCurrentPosition(services: PositionServices): Promise<LocationFix | null> {
   return new Promise((resolve) => {
     const stopWaiting = waitForFix(services, resolve, () => {
@@ -21,7 +21,7 @@ export function getCurrentPosition(services: PositionServices): Promise<Location
 
 /**
  * Calls `onFix` once: with the first accurate fix, or with an approximate one if no accurate one
- * follows soon. It goes on waiting after `onTimeout`.
+ * follows soon. It keeps waiting after `onTimeout`.
  */
 export function waitForFix(
   { location, clock }: PositionServices,

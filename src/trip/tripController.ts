@@ -78,7 +78,7 @@ export function createTripController(
     applyAction({ type: 'cardDrawn', draw });
   }
 
-  /** Saves before it publishes, so that the screens never show what a restart would take back. */
+  /** Saves before it publishes, so that the screens never show a state that a restart would lose. */
   function commitChanges(): void {
     writer.flushTrips();
     inputs.updateSubscriptions();
@@ -131,7 +131,7 @@ export function createTripController(
     trip = null;
   }
 
-  function catchUpAfterLaunch(): TripController['launchScreen'] {
+  function restoreAfterLaunch(): TripController['launchScreen'] {
     const isIdle = trip !== null && tripClock.getTimeMs() - trip.updatedAtMs >= MAX_IDLE_MS;
     applyAppState();
     if (isIdle) notifications.length = 0;
@@ -141,9 +141,9 @@ export function createTripController(
     return isOpen(trip) ? 'Journey' : 'Arrival';
   }
 
-  const launchScreen = catchUpAfterLaunch();
+  const launchScreen = restoreAfterLaunch();
   const subscriptions = [
-    // Deferred until the caller has had the chance to subscribe.
+    // Deferred, so that the caller can subscribe first.
     clock.scheduleTimeout(deliverNotifications, 0),
     appState.subscribe(() => {
       applyAppState();

@@ -13,7 +13,7 @@ type PlanDetails = Pick<Itinerary, 'fix' | 'route' | 'request' | 'refusal'>;
 
 const NO_DETAILS: PlanDetails = { fix: null, route: null, request: null, refusal: null };
 
-interface PlannerHost {
+interface PlannerOptions {
   tripClock: TripClock;
   canRequestRoute: () => boolean;
   onPlanningChange: (isPlanning: boolean) => void;
@@ -21,14 +21,14 @@ interface PlannerHost {
 
 export interface TripPlanner {
   planTrip: TripController['planTrip'];
-  /** Adds what the last plan learned, if it was for `place`. Each plan is used once. */
+  /** Adds the details of the last plan, if it was for `place`. Each plan is used once. */
   takeItinerary: (place: Place, estimate: FirstEstimate) => Itinerary;
 }
 
 export function createTripPlanner(
   services: Pick<Services, 'placeService' | 'location' | 'clock' | 'logger' | 'random'>,
   queryClient: QueryClient,
-  { tripClock, canRequestRoute, onPlanningChange }: PlannerHost,
+  { tripClock, canRequestRoute, onPlanningChange }: PlannerOptions,
 ): TripPlanner {
   let lastPlan: { placeId: string; details: PlanDetails } | null = null;
   let activePlanCount = 0;

@@ -10,7 +10,7 @@ const CHECKPOINT_INTERVAL_MS = 15_000;
 /** A larger change of the wall clock would be counted as driving time after a restart. */
 const MAX_WALL_CLOCK_DRIFT_MS = 2000;
 
-/** Writes trips without ever throwing. A trip that could not be written joins the next write. */
+/** Writes trips without ever throwing. A trip that failed to save is retried with the next write. */
 export interface TripWriter {
   /** Marks `trip` for the next `flushTrips`. */
   queueTrip: (trip: StoredTrip) => void;
@@ -25,7 +25,7 @@ export function createTripWriter(
   context: StorageContext,
   tripClock: TripClock,
   storedTrip: StoredTrip | null,
-  onFailureStreak: () => void,
+  onFirstFailure: () => void,
 ): TripWriter {
   const queuedTrips = new Map<string, StoredTrip>();
   let lastSavedTrip = storedTrip;
@@ -43,7 +43,7 @@ export function createTripWriter(
 
   function flushTrips(): void {
     if (queuedTrips.size === 0) return;
-    const isFailureStreak = cancelRetry !== null;
+    const isRetry = cancelRetry !== null;
     cancelRetry?.();
     cancelRetry = null;
     lastAttempt = { atMs: tripClock.getTimeMs(), wallOffsetMs: tripClock.getWallOffsetMs() };
@@ -55,9 +55,9 @@ export function createTripWriter(
     } catch (error) {
       // A finished or paused trip makes no further writes, so the retry needs its own timeout.
       cancelRetry = context.clock.scheduleTimeout(flushTrips, CHECKPOINT_INTERVAL_MS);
-      if (isFailureStreak) return;
+      if (isRetry) return;
       context.logger.logWarning('Failed to save the trip', error);
-      onFailureStreak();
+      onFirstFailure();
     }
   }
 

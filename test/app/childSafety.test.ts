@@ -3,6 +3,7 @@ import {
   chooseFromParentMenu,
   enterGateAnswer,
   openParentMenu,
+  passGate,
   pressButton,
   setAppState,
   startTimerTrip,
@@ -38,6 +39,29 @@ describe('the back button', () => {
   });
 });
 
+describe('the second tap of a double tap', () => {
+  test('is blocked after a screen change', async () => {
+    await renderApp();
+    await advanceTime(1);
+    expect(screen.queryByTestId('touch-blocker')).toBeNull();
+
+    await pressButton('My cards');
+
+    expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+  });
+
+  test('is blocked after the gate is passed', async () => {
+    await renderApp();
+    await pressButton('Settings');
+    await advanceTime(1);
+    expect(screen.queryByTestId('touch-blocker')).toBeNull();
+
+    await passGate();
+
+    expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+  });
+});
+
 test('Arrival cannot be left before the card is turned over', async () => {
   await renderApp();
   await startTimerTrip(5);
@@ -47,7 +71,7 @@ test('Arrival cannot be left before the card is turned over', async () => {
   expect(screen.getAllByRole('button')).toEqual([screen.getByLabelText('Turn over your card')]);
 });
 
-test('a gate over a parent screen gives the puzzle back when it is left alone', async () => {
+test('a gate over a parent screen times out to Journey', async () => {
   const services = await renderApp();
   await startTimerTrip(10);
   await chooseFromParentMenu(/^Change destination/);

@@ -78,15 +78,25 @@ test('a system dialog does not end a pass', async () => {
   expect(queryGate()).toBeNull();
 });
 
-test('backgrounding ends a pass, and typed text waits behind the gate', async () => {
+test('backgrounding ends a pass', async () => {
+  const services = await renderApp();
+  await openSearch();
+
+  await setAppState(services, 'background');
+  await setAppState(services, 'active');
+
+  expect(queryGate()).toBeVisible();
+  expect(screen.queryByLabelText('Destination')).toBeNull();
+});
+
+test('typed text is kept while the gate covers the screen', async () => {
   const services = await renderApp();
   await openSearch();
   await typeQuery('Sandy');
 
   await setAppState(services, 'background');
   await setAppState(services, 'active');
-  expect(screen.queryByLabelText('Destination')).toBeNull();
-
   await passGate();
+
   expect(screen.getByLabelText('Destination')).toHaveDisplayValue('Sandy');
 });

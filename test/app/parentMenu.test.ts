@@ -65,7 +65,7 @@ describe('opening the menu', () => {
     expect(screen.queryByText('End trip')).toBeNull();
   });
 
-  test('an unanswered gate gives the puzzle back', async () => {
+  test('an unanswered gate times out to Journey', async () => {
     await renderTimerTrip();
     await holdParentCorner(PARENT_MENU_HOLD_MS);
 

@@ -47,7 +47,7 @@ test('a cancelled picker returns to Settings', async () => {
   expect(screen.getByRole('button', { name: 'Add a photo' })).toBeEnabled();
 });
 
-test('the picker does not bring the gate back', async () => {
+test('the picker does not end the parent pass', async () => {
   await renderSettings((services) => {
     const { photoLibrary } = services;
     photoLibrary.pickPhoto = addBackgroundReport(services, photoLibrary.pickPhoto);
@@ -70,11 +70,16 @@ test('a tiny image gives a message and leaves no file', async () => {
   expect(photoLibrary.temporaryUris.size).toBe(0);
 });
 
-test('a failed save says so and can be tried again', async () => {
+test('a failed save shows a message', async () => {
+  await renderSettings(({ photoLibrary }) => (photoLibrary.failingStep = 'save'));
+  await importPhoto();
+  expect(screen.getByText(/photo couldn’t be saved/)).toBeOnTheScreen();
+});
+
+test('a failed save can be retried', async () => {
   const { photoLibrary, mediaFiles } = await renderSettings();
   photoLibrary.failingStep = 'save';
   await importPhoto();
-  expect(screen.getByText(/photo couldn’t be saved/)).toBeOnTheScreen();
   photoLibrary.failingStep = null;
   await pressButton('Use this photo');
   expect(mediaFiles.paths.size).toBe(1);

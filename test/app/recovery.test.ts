@@ -134,7 +134,7 @@ describe('after an error', () => {
   beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
   afterEach(() => jest.restoreAllMocks());
 
-  test('a render error shows a friendly screen, which recovers the running trip', async () => {
+  test('a render error shows the crash screen, which recovers the running trip', async () => {
     const { childLock } = await renderApp();
     await startTimerTrip(10);
     const failingRead = jest.spyOn(childLock, 'getSnapshot').mockImplementation(() => {

@@ -6,6 +6,7 @@ import {
   searchPlaces,
   setOnline,
   typeQuery,
+  user,
 } from '../appActions';
 import type { TestServices } from '../createTestServices';
 import { advanceTime, renderApp } from '../renderApp';
@@ -38,6 +39,16 @@ test('one character between spaces is not searched', async () => {
   const { search } = await renderSearch();
   await searchPlaces(' Z ');
   expect(search).not.toHaveBeenCalled();
+});
+
+test('the search field accepts at most 100 characters', async () => {
+  await renderSearch();
+  const field = screen.getByLabelText('Destination');
+  await typeQuery('a'.repeat(99));
+
+  await user.type(field, 'bc');
+
+  expect(field).toHaveDisplayValue(`${'a'.repeat(99)}b`);
 });
 
 test('search does not ask for the location permission', async () => {

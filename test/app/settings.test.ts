@@ -22,7 +22,7 @@ function countAllRows({ database }: TestServices): number {
     .flatMap(({ name }) => database.execute(`SELECT * FROM ${name}`)).length;
 }
 
-async function deleteEverything(): Promise<void> {
+async function deleteAllData(): Promise<void> {
   await pressButton('Delete all data');
   await pressButton('Delete everything');
 }
@@ -118,7 +118,7 @@ describe('"Delete all data"', () => {
       seedCards(context, 2);
       context.mediaFiles.paths.add('photo.jpg');
     });
-    await deleteEverything();
+    await deleteAllData();
     expect(countAllRows(services)).toBe(0);
     expect(services.mediaFiles.paths.size).toBe(0);
   });
@@ -128,7 +128,7 @@ describe('"Delete all data"', () => {
     await startTrip();
     await chooseFromParentMenu(/^Home screen/);
     await openSettings();
-    await deleteEverything();
+    await deleteAllData();
     await advanceTime(120);
     expect(countAllRows(services)).toBe(0);
   });
@@ -144,7 +144,7 @@ describe('"Delete all data"', () => {
   test('says so when a file cannot be deleted', async () => {
     const services = await renderSettings((context) => context.mediaFiles.paths.add('photo.jpg'));
     services.mediaFiles.deleteFile = () => Promise.reject(new Error('EACCES'));
-    await deleteEverything();
+    await deleteAllData();
     expect(screen.getByText(/couldn’t be deleted/)).toBeOnTheScreen();
   });
 });

@@ -112,7 +112,7 @@ test('deleting a clip deletes its file', async () => {
   expect(services.mediaFiles.paths.size).toBe(0);
 });
 
-test('the permission dialog does not bring the gate back', async () => {
+test('the permission dialog does not end the parent pass', async () => {
   await renderRecorder((services) => {
     services.voiceRecorder.requestPermission = addBackgroundReport(services, async () => true);
   });

@@ -11,7 +11,7 @@ import { createFakeAudioPlayer } from '../fakes/fakeAudioPlayer';
 import { createFakeSpeechEngine } from '../fakes/fakeSpeechEngine';
 
 /** Longer than any message with its chime. */
-const MESSAGE_TIMEOUT_MS = 12_000;
+const MESSAGE_TIMEOUT_SEC = 12;
 
 export function createTripView(overrides: Partial<TripView> = {}): TripView {
   return {
@@ -33,12 +33,12 @@ export function createTripView(overrides: Partial<TripView> = {}): TripView {
   };
 }
 
-export function advanceTime(durationMs: number): Promise<void> {
-  return jest.advanceTimersByTimeAsync(durationMs);
+export function advanceTime(durationSec: number): Promise<void> {
+  return jest.advanceTimersByTimeAsync(durationSec * 1000);
 }
 
-export function finishMessage(): Promise<void> {
-  return advanceTime(MESSAGE_TIMEOUT_MS);
+export function waitForMessageEnd(): Promise<void> {
+  return advanceTime(MESSAGE_TIMEOUT_SEC);
 }
 
 /** A sound controller on a visible Journey, four songs from the end. Turns on fake timers. */
@@ -100,8 +100,15 @@ export async function createSoundHarness({
   }
 
   return {
-    ...{ sound, audioPlayer, speechEngine, appState, logger, trip },
-    ...{ queueVoice, updateTrip, revealPiece, listClipNames },
+    sound,
+    audioPlayer,
+    speechEngine,
+    appState,
+    trip,
+    queueVoice,
+    updateTrip,
+    revealPiece,
+    listClipNames,
     listVoiceClipNames: () => listClipNames().filter((name) => !name.startsWith('effects/')),
     updatePreferences(changes: Partial<Preferences>): void {
       const data = store.getSnapshot();

@@ -11,9 +11,9 @@ import {
   startTimerTrip,
 } from './tripHarness';
 
-test('two slow fixes 40 m away arrive while the estimate says 180 s', async () => {
+test('two fixes 40 m away at 39 km/h arrive while the estimate says 180 s', async () => {
   const trip = await startLocationTrip(180);
-  await trip.applyEvents(moveTo(40, { speedMps: 2 }));
+  await trip.applyEvents(moveTo(40, { speedMps: 39 / 3.6 }));
   await trip.advanceTime(2);
   expect(trip.getView()).toMatchObject({ state: 'arrived', stepsRevealed: 10 });
 });
@@ -30,7 +30,7 @@ test('a jump to the destination arrives at its second fix, without accuracy or s
 test.each([
   { name: 'with an accuracy of 2,000 m', fix: moveTo(0, { accuracyM: 2000 }) },
   { name: 'with a negative accuracy', fix: moveTo(0, { accuracyM: -1 }) },
-  { name: '100 m away at 30 m/s', fix: moveTo(100, { speedMps: 30 }) },
+  { name: '100 m away at 41 km/h', fix: moveTo(100, { speedMps: 41 / 3.6 }) },
   { name: '160 m away', fix: moveTo(160) },
 ])('five fixes $name do not arrive', async ({ fix }) => {
   const trip = await startLocationTrip(1200);
@@ -112,7 +112,7 @@ describe('the "Are we there?" button', () => {
     expect(trip.getView().isArrivalPromptVisible).toBe(false);
   });
 
-  test('goes when the car drives on', async () => {
+  test('is hidden when the car moves again', async () => {
     const trip = await startLocationTrip(600, moveTo(800));
     await trip.advanceTime(180);
     await trip.advanceSecond([moveTo(740)]);

@@ -32,7 +32,7 @@ test('a failed request is retried only once', async () => {
   expect(trip.requests).toHaveLength(3);
 });
 
-test('the cloud shows only when the retry has failed too', async () => {
+test('the offline icon shows only when the retry has failed too', async () => {
   const trip = await startLocationTrip(1200);
   await trip.applyEvents(respondWith({ httpStatus: 503 }));
   await trip.advanceTime(64);
@@ -114,7 +114,7 @@ describe.each([401, 429])('status %d', (httpStatus) => {
     },
   );
 
-  test('with an absurd Retry-After is still saved', async () => {
+  test('with an excessive Retry-After is still saved', async () => {
     const trip = await startRefusedTrip(1e20);
     expect(trip.countNotifications('saveFailed')).toBe(0);
   });
@@ -126,10 +126,14 @@ describe.each([401, 429])('status %d', (httpStatus) => {
     expect(trip.requests).toHaveLength(2);
   });
 
-  test('in Trip Preview is reported, and delays the requests of the trip', async () => {
+  test('in Trip Preview is reported', async () => {
+    const trip = await startLocationTrip(1200, respondWith({ httpStatus }));
+    expect(trip.countNotifications('backendRefused')).toBe(1);
+  });
+
+  test('in Trip Preview delays the requests of the trip', async () => {
     const trip = await startLocationTrip(1200, respondWith({ httpStatus }));
     await trip.advanceTime(299);
-    expect(trip.countNotifications('backendRefused')).toBe(1);
     expect(trip.requests).toHaveLength(1);
   });
 });

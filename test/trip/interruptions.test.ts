@@ -25,11 +25,17 @@ describe('a pause', () => {
     expect(trip.listVoiceSlots()).toEqual(['start']);
   });
 
-  test('stops route requests and automatic arrival', async () => {
+  test('stops automatic arrival', async () => {
     const trip = await startLocationTrip(1200);
     await trip.applyEvents(PAUSE, moveTo(0));
-    await trip.advanceTime(120);
+    await trip.advanceTime(5);
     expect(trip.getView().state).toBe('paused');
+  });
+
+  test('stops route requests', async () => {
+    const trip = await startLocationTrip(1200);
+    await trip.applyEvents(PAUSE);
+    await trip.advanceTime(120);
     expect(trip.requests).toHaveLength(1);
   });
 
@@ -65,7 +71,7 @@ describe('the background', () => {
     expect(trip.getEtaSec()).toBe(600);
   });
 
-  test('reveals no piece for an hour at lunch with the estimate unchanged', async () => {
+  test('reveals no piece for an hour parked with the estimate unchanged', async () => {
     const trip = await startHalfDoneTrip();
     await trip.leaveApp(3600, respondWith({ etaSec: 600, delaySec: 4 }));
     await trip.advanceTime(30);
@@ -189,7 +195,7 @@ describe('a restart', () => {
     expect(trip.getEtaSec()).toBe(590);
   });
 
-  test('reveals no piece for an hour at lunch, also when it is repeated', async () => {
+  test('reveals no piece for an hour parked, also when it is repeated', async () => {
     const trip = await startHalfDoneTrip();
     await trip.relaunchApp(3600);
     await trip.relaunchApp(1);

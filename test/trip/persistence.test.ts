@@ -37,12 +37,12 @@ describe('a full disk', () => {
     expect(trip.getView()).toMatchObject({ stepsRevealed: 3, displayedMinutes: 7 });
   });
 
-  test('is reported once for each streak of failures', async () => {
+  test('is reported once for each run of consecutive failures', async () => {
     const trip = await startTimerTrip(10);
-    for (let streakCount = 1; streakCount <= 2; streakCount++) {
+    for (let runCount = 1; runCount <= 2; runCount++) {
       const restoreWrites = failStatements(trip);
       await trip.advanceTime(100);
-      expect(trip.countNotifications('saveFailed')).toBe(streakCount);
+      expect(trip.countNotifications('saveFailed')).toBe(runCount);
       restoreWrites();
       await trip.advanceTime(20);
     }
@@ -163,7 +163,7 @@ test('a launch reads no cards', async () => {
 });
 
 describe('a steady Journey', () => {
-  function spyOnWork(trip: TripHarness) {
+  function spyOnWritesAndViewChanges(trip: TripHarness) {
     const execute = jest.spyOn(trip.services.database, 'execute');
     const onViewChange = jest.fn();
     trip.getController().subscribe(onViewChange);
@@ -173,7 +173,7 @@ describe('a steady Journey', () => {
   test('makes no write and no view change for a fix, even as a piece falls due', async () => {
     const trip = await startLocationTrip(600);
     await trip.applyEvents(OFFLINE);
-    const { execute, onViewChange } = spyOnWork(trip);
+    const { execute, onViewChange } = spyOnWritesAndViewChanges(trip);
     trip.services.clock.advanceTime(60_000);
     trip.services.location.reportFix({
       ...getPoint(19_000),
@@ -190,7 +190,7 @@ describe('a steady Journey', () => {
     async (etaSec) => {
       const speedMps = 36;
       const trip = await startLocationTrip(etaSec, moveTo(etaSec * speedMps));
-      const { execute, onViewChange } = spyOnWork(trip);
+      const { execute, onViewChange } = spyOnWritesAndViewChanges(trip);
       for (let remainingSec = etaSec - 1; remainingSec >= etaSec - 240; remainingSec--) {
         await trip.advanceSecond([
           moveTo(remainingSec * speedMps),

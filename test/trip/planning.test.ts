@@ -62,7 +62,7 @@ test('a plan reports no fix after 10 s', async () => {
   expect(plans.at(-1)).toEqual({ status: 'noFix' });
 });
 
-test('a plan goes on when a fix comes late', async () => {
+test('a plan continues when a fix arrives after the timeout', async () => {
   const { trip, plans } = await startPlanning(respondWith({ etaSec: 1200 }));
   await trip.advanceTime(20);
   await trip.advanceSecond([moveTo(20_000)]);
@@ -95,10 +95,16 @@ test('the current position is the first valid fix', async () => {
   await expect(position).resolves.toMatchObject(getPoint(900));
 });
 
-test('the current position is null after 10 s without a fix, and the watch ends', async () => {
+test('the current position is null after 10 s without a fix', async () => {
   const trip = await createTripHarness();
   const position = getCurrentPosition(trip.services);
   await trip.advanceTime(10);
   await expect(position).resolves.toBeNull();
+});
+
+test('the location watch ends when the current position times out', async () => {
+  const trip = await createTripHarness();
+  void getCurrentPosition(trip.services);
+  await trip.advanceTime(10);
   expect(trip.services.location.getWatcherCount()).toBe(0);
 });

@@ -87,7 +87,7 @@ test('the countdown follows timestamps when ticks come late', async () => {
 });
 
 describe('slow traffic', () => {
-  test('is reported when the estimate stands still for three minutes', async () => {
+  test('is reported when the estimate is constant for three minutes', async () => {
     const trip = await startLocationTrip(1200);
     await trip.advanceTime(240);
     expect(trip.getView().isTrafficSlow).toBe(true);
@@ -102,7 +102,7 @@ describe('slow traffic', () => {
     expect(trip.getView().isTrafficSlow).toBe(false);
   });
 
-  test('is forgotten when estimates stop coming', async () => {
+  test('expires when no estimates arrive', async () => {
     const trip = await startLocationTrip(1200);
     await trip.advanceTime(240);
     await trip.applyEvents(POSITION_LOST);

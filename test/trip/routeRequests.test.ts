@@ -23,8 +23,9 @@ describe('a refresh', () => {
 
   test('is requested more than 500 m from the last request', async () => {
     const trip = await startLocationTrip(1200);
-    for (let second = 1; second <= 16; second++)
+    for (let second = 1; second <= 16; second++) {
       await trip.advanceSecond([moveTo(20_000 - 30 * second)]);
+    }
     expect(trip.requests).toHaveLength(1);
     await trip.advanceSecond([moveTo(20_000 - 510)]);
     expect(trip.requests).toHaveLength(2);
@@ -148,7 +149,7 @@ describe('a slow response', () => {
   });
 });
 
-describe('the cloud', () => {
+describe('the offline icon', () => {
   test('shows at once when connectivity is lost', async () => {
     const trip = await startLocationTrip(1200);
     await trip.applyEvents(OFFLINE);
@@ -165,7 +166,7 @@ describe('the cloud', () => {
     expect(trip.getView().isOfflineIconVisible).toBe(false);
   });
 
-  test('causes at most one request in 15 s when connectivity comes and goes', async () => {
+  test('causes at most one request in 15 s on an intermittent connection', async () => {
     const trip = await startLocationTrip(1200);
     for (let second = 1; second <= 45; second++) await trip.advanceSecond([OFFLINE, ONLINE]);
     expect(trip.requests).toHaveLength(4);

@@ -36,7 +36,7 @@ test('a timer that expires in the background arrives once, with no negative time
 });
 
 test.each([4, 601, NaN])(
-  'a timer of %d minutes is refused, and the open trip goes on',
+  'a timer of %d minutes is refused, and the open trip continues',
   async (durationMin) => {
     const trip = await startTimerTrip(10);
     expect(() => trip.getController().startTimerTrip(durationMin, null)).toThrow(/durationMin/);
@@ -49,7 +49,7 @@ test('a timer does not watch the location', async () => {
   expect(trip.services.location.getWatcherCount()).toBe(0);
 });
 
-test('a timer shows no cloud when offline', async () => {
+test('a timer shows no offline icon when offline', async () => {
   const trip = await startTimerTrip(10);
   await trip.applyEvents(OFFLINE);
   expect(trip.getView().isOfflineIconVisible).toBe(false);

@@ -70,7 +70,7 @@ describe('a cell tower fix gives no estimate', () => {
   });
 });
 
-test('an hour at lunch without signal reveals no piece from the straight line', async () => {
+test('an hour parked without signal reveals no piece from the straight line', async () => {
   const trip = await startLocationTrip(2700, moveTo(5800));
   await trip.advanceSecond([OFFLINE]);
 

@@ -23,6 +23,18 @@ test('a 10-minute trip repeats no slot within 90 s, and says "almost there" once
   ]);
 });
 
+test.each([
+  { pieceIntervalSec: 84, expectedSlots: ['start', 'progress'] },
+  { pieceIntervalSec: 90, expectedSlots: ['start', 'progress', 'progress'] },
+])(
+  'two pieces $pieceIntervalSec s apart queue $expectedSlots',
+  async ({ pieceIntervalSec, expectedSlots }) => {
+    const trip = await startTimerTrip((pieceIntervalSec * 10) / 60);
+    await trip.advanceTime(2 * pieceIntervalSec);
+    expect(trip.listVoiceSlots()).toEqual(expectedSlots);
+  },
+);
+
 test('every piece is announced for its chime, also without a message', async () => {
   const trip = await startTimerTrip(10);
   await trip.advanceTime(600);

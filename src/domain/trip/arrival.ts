@@ -5,11 +5,11 @@ import { getElapsedMs, type ReceivedFix, type Trip } from './trip';
 
 const ARRIVAL_RADIUS_M = 150;
 const ARRIVAL_FIX_COUNT = 2;
-/** Any faster, and the car is passing the destination. */
+/** Above this speed the car is passing the destination. */
 const MAX_ARRIVAL_SPEED_MPS = 40 / 3.6;
 const PROMPT_RADIUS_M = 1000;
 const PROMPT_STOP_DURATION_MS = 120_000;
-/** The fixes of a parked car wander this far. */
+/** The maximum GPS drift of a parked car. */
 const STOP_RADIUS_M = 50;
 
 export function countArrivalFix(trip: Trip, fix: ReceivedFix): Trip {

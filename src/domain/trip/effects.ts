@@ -27,12 +27,12 @@ const SAVE_TRIGGER_FIELDS = [
   'isForeground',
 ] as const satisfies (keyof Trip)[];
 
-/** What must happen outside for the change from `previous`, which is null for a new trip. */
+/** The side effects of the change from `previous`, which is null for a new trip. */
 export function listEffects(previous: Trip | null, next: Trip): TripEffect[] {
   const effects: TripEffect[] = [];
 
   if (next.state === 'arrived' && next.rewardCardId === null) {
-    // The `cardDrawn` event that answers this saves the arrival and its card together.
+    // The `cardDrawn` event that follows saves the arrival and its card together.
     effects.push({ type: 'drawCard' });
   } else if (SAVE_TRIGGER_FIELDS.some((field) => next[field] !== previous?.[field])) {
     effects.push({ type: 'saveTrip' });

@@ -22,7 +22,7 @@ export function enterBackground(trip: Trip): Trip {
 /** Also the first event after a restart. Counts down the time since the last one. */
 export function enterForeground(trip: Trip, nowMs: number): Trip {
   const returnedTrip = { ...advanceTime(trip, nowMs), isForeground: true };
-  // A hold that was interrupted has not had its chance to get an estimate.
+  // An interrupted hold restarts, because it has received no estimate yet.
   if (nowMs - trip.updatedAtMs <= MAX_UNHELD_ABSENCE_MS && trip.heldUntilMs === null) {
     return returnedTrip;
   }
@@ -39,7 +39,7 @@ export function expireHold(trip: Trip): Trip {
   return hasExpired ? { ...trip, heldUntilMs: null } : trip;
 }
 
-/** Waits for a fresh estimate, since an hour at lunch must not count as an hour's driving. */
+/** Waits for a fresh estimate, since time spent parked must not count as driving time. */
 function holdProgress(trip: Trip): Trip {
   if (trip.mode === 'timer') return trip;
   return {

@@ -58,7 +58,7 @@ export function createTrip(start: TripStart): Trip {
     : changeToTimer(trip, goal);
 }
 
-/** A restored trip is in the background, until a `foregrounded` event makes it catch up. */
+/** A restored trip is in the background, until a `foregrounded` event advances its time. */
 export function restoreTrip(storedTrip: StoredTrip, isOnline: boolean): Trip {
   const trip = {
     ...storedTrip,

@@ -2,8 +2,8 @@ import { getCurrentEtaSec, getPieceEtaSec } from './countdown';
 import { PIECE_COUNT } from './limits';
 import type { Trip } from './trip';
 
-/** Smaller rises are not shown, so that a red light does not make the digits flicker. */
-const MIN_SHOWN_RISE_MIN = 2;
+/** Smaller increases are not displayed, so that a red light does not make the digits flicker. */
+const MIN_DISPLAYED_INCREASE_MIN = 2;
 // The wedge and the car move in increments, because each move is a render.
 const MAX_INCREMENTS_PER_PIECE = 10;
 const MIN_INCREMENT_SEC = 6;
@@ -50,7 +50,7 @@ function computePieces(trip: Trip): Pick<Trip, 'stepsRevealed' | 'nextPieceFract
 function computeClockFace(trip: Trip): Pick<Trip, 'displayedMinutes' | 'remainingFraction'> {
   const minutes = computeMinutes(trip);
   const remainingFraction = computeRemainingFraction(trip);
-  if (minutes >= trip.displayedMinutes + MIN_SHOWN_RISE_MIN) {
+  if (minutes >= trip.displayedMinutes + MIN_DISPLAYED_INCREASE_MIN) {
     return { displayedMinutes: minutes, remainingFraction };
   }
   return {

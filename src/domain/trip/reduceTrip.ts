@@ -53,7 +53,7 @@ export function reduceTrip(previous: Trip, event: TripEvent): TripTransition {
 }
 
 function reduceOpenTrip(previous: Trip, event: TripEvent): Trip {
-  // In the background the trip stands still, and `enterForeground` catches up.
+  // Time does not advance in the background: `enterForeground` applies the elapsed time.
   const advancedTrip = previous.isForeground ? advanceTime(previous, event.atMs) : previous;
   const trip = applyEvent(advancedTrip, event);
   if (!isRunning(trip)) return trip;

@@ -8,17 +8,17 @@ import { getElapsedMs, type ReceivedFix, type Trip } from './trip';
 
 const REFRESH_INTERVAL_MS = 60_000;
 const REFRESH_DISTANCE_M = 500;
-/** Limits the requests of a connection that comes and goes. */
+/** Limits the request rate on an intermittent connection. */
 const MIN_RETRY_INTERVAL_MS = 15_000;
 const DEFAULT_BACK_OFF_SEC = 300;
-/** Keeps a nonsensical `Retry-After` within the dates that can be stored. */
+/** Keeps an excessive `Retry-After` within the dates that can be stored. */
 const MAX_BACK_OFF_SEC = 86_400;
 
 export function requestRouteIfDue(trip: Trip): Trip {
   const fix = getFreshFix(trip);
   if (!fix || !trip.destination || trip.pendingRequest || trip.isPlanning) return trip;
-  if (!trip.isOnline || isBackingOff(trip, trip.updatedAtMs) || !isRequestDue(trip, fix))
-    return trip;
+  if (!trip.isOnline || isBackingOff(trip, trip.updatedAtMs)) return trip;
+  if (!isRequestDue(trip, fix)) return trip;
 
   const request = {
     sentAtMs: trip.updatedAtMs,

@@ -2,8 +2,8 @@ import { getElapsedMs, type Trip } from './trip';
 
 /** Longer than the wait at a red light. */
 const SAMPLE_INTERVAL_MS = 180_000;
-/** Traffic is slow when the estimate falls by less than this share of the time that passes. */
-const MIN_NORMAL_PACE = 0.5;
+/** Traffic is slow when the estimate falls by less than this fraction of the elapsed time. */
+const MIN_PROGRESS_RATIO = 0.5;
 
 /** Call after an estimate from the car's position on a road. */
 export function trackTraffic(trip: Trip): Trip {
@@ -12,8 +12,8 @@ export function trackTraffic(trip: Trip): Trip {
 
   const elapsedMs = getElapsedMs(trip, trip.trafficSample.takenAtMs);
   if (elapsedMs < SAMPLE_INTERVAL_MS) return trip;
-  const pace = (trip.trafficSample.etaMs - trip.currentEtaMs) / elapsedMs;
-  return { ...trip, trafficSample: newSample, isTrafficSlow: pace < MIN_NORMAL_PACE };
+  const progressRatio = (trip.trafficSample.etaMs - trip.currentEtaMs) / elapsedMs;
+  return { ...trip, trafficSample: newSample, isTrafficSlow: progressRatio < MIN_PROGRESS_RATIO };
 }
 
 /** Without estimates, nothing is known about the traffic. */

@@ -5,7 +5,7 @@ import { getElapsedMs, type Trip } from './trip';
 const MIN_REPEAT_INTERVAL_MS = 90_000;
 const ALMOST_THERE_PIECE_COUNT = PIECE_COUNT - 2;
 
-/** Records the message, if any, that a newly revealed piece earns. */
+/** Records the voice message, if any, for a newly revealed piece. */
 export function scheduleVoice(trip: Trip): Trip {
   if (trip.stepsRevealed >= ALMOST_THERE_PIECE_COUNT && !trip.hasQueuedAlmostThere) {
     return { ...trip, hasQueuedAlmostThere: true };
