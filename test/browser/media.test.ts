@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { after, before, test, type TestContext } from 'node:test';
 import type { Browser, Page } from 'playwright-core';
 import sharp from 'sharp';
-import { openRecorder, pickPhotoFile, savePhoto } from './settingsSteps';
 import { createAppDriver, type AppDriver } from './appDriver';
 import { launchChromium } from './launchChromium';
 import { openApp } from './openApp';
 import { startPreviewServer, type PreviewServer } from './previewServer';
+import { openRecorder, pickPhotoFile, savePhoto } from './settingsSteps';
 
-/** The EXIF orientation of an image that must be turned 90° clockwise to be upright. */
+/** The EXIF orientation of an image that must be rotated 90° clockwise to be upright. */
 const ROTATE_CLOCKWISE = 6;
 
 let browser: Browser;

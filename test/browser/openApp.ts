@@ -64,7 +64,7 @@ export async function installApp(
   url: string,
   seed?: Seed,
 ): Promise<void> {
-  // The previous install saves its data as it unloads, so it must be gone first.
+  // The previous install saves its data as it unloads, so it must unload before the storage is cleared.
   await page.goto('about:blank');
   const session = await page.context().newCDPSession(page);
   await session.send('Storage.clearDataForOrigin', {
@@ -76,7 +76,7 @@ export async function installApp(
 
   const seedScript = await page.addInitScript(([key, value]) => localStorage.setItem(key, value), [
     SAVED_DEVICE_KEY,
-    seed ? await seedDevice(seed) : 'null',
+    seed ? await createSavedDeviceJson(seed) : 'null',
   ] as const);
   try {
     await page.goto(url);
@@ -88,7 +88,7 @@ export async function installApp(
   }
 }
 
-async function seedDevice(seed: Seed): Promise<string> {
+async function createSavedDeviceJson(seed: Seed): Promise<string> {
   const connection = new (await initSqlJs()).Database();
   const database = createSqlJsDatabase(connection);
   migrateDatabase(database);

@@ -5,7 +5,7 @@ export interface Tune {
   id: string;
   beatsPerMinute: number;
   beatsPerBar: number;
-  /** How late an off-beat quaver falls, in beats. */
+  /** The delay of an off-beat eighth note, in beats. */
   swingBeats: number;
   instruments: { melody: Instrument; doubling: Instrument; accompaniment: Instrument };
   /** The index of the bar from which a second instrument doubles the melody. */
@@ -30,7 +30,7 @@ function parseMelodyBar(tune: Tune, melody: string): Note[] {
   return notes;
 }
 
-/** Each note rings until its chord changes, as on a harp or a guitar. */
+/** Each note is sustained until its chord changes, as on a harp or a guitar. */
 function parsePatternBar(tune: Tune, chords: string, pattern: string): Note[] {
   const chordNames = chords.split(' ');
   const beatsPerChord = tune.beatsPerBar / chordNames.length;
@@ -42,10 +42,10 @@ function parsePatternBar(tune: Tune, chords: string, pattern: string): Note[] {
   });
   return notes.map((note) => {
     const chordEndBeat = (Math.floor(note.startBeat / beatsPerChord) + 1) * beatsPerChord;
-    const repeat = notes.find(
+    const repeatedNote = notes.find(
       (next) => next.pitch === note.pitch && next.startBeat > note.startBeat,
     );
-    const endBeat = Math.min(chordEndBeat, repeat?.startBeat ?? beatCount);
+    const endBeat = Math.min(chordEndBeat, repeatedNote?.startBeat ?? beatCount);
     return { ...note, durationBeats: endBeat - note.startBeat };
   });
 }
@@ -57,7 +57,7 @@ function getVelocity(tune: Tune, barIndex: number, beatInBar: number): number {
   return Math.round(62 + accent + 9 * Math.sin(Math.PI * phrasePosition));
 }
 
-function placeBars(tune: Tune, bars: Note[][]): Stem['notes'] {
+function sequenceBars(tune: Tune, bars: Note[][]): Stem['notes'] {
   const applySwing = (beat: number): number => (beat % 1 === 0.5 ? beat + tune.swingBeats : beat);
   return bars.flatMap((notes, barIndex) =>
     notes.map(({ pitch, startBeat, durationBeats }) => ({
@@ -73,13 +73,13 @@ function arrangePattern(tune: Tune, pattern: string, finalPattern: string): Stem
   const bars = tune.bars.map(([chords], barIndex) =>
     parsePatternBar(tune, chords, barIndex === tune.bars.length - 1 ? finalPattern : pattern),
   );
-  return placeBars(tune, bars);
+  return sequenceBars(tune, bars);
 }
 
 export function arrangeTune(tune: Tune): Stem[] {
   const { instruments } = tune;
   const melodyBars = tune.bars.map(([, melody]) => parseMelodyBar(tune, melody));
-  const melody = placeBars(tune, melodyBars);
+  const melody = sequenceBars(tune, melodyBars);
   const doubling = melody.filter(
     (note) => note.startBeat >= tune.doublingStartBar * tune.beatsPerBar,
   );

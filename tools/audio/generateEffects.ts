@@ -57,9 +57,9 @@ function applyFadeOut(pcm: Pcm): Pcm {
   return { ...pcm, samples };
 }
 
-export function generateEffects(scratchDirectory: string): SoundMeasurement[] {
+export function generateEffects(temporaryDirectory: string): SoundMeasurement[] {
   return Object.entries(EFFECTS).map(([id, { durationSec, phrases }]) => {
-    const options = { beatsPerMinute: BEATS_PER_MINUTE, durationSec, scratchDirectory };
+    const options = { beatsPerMinute: BEATS_PER_MINUTE, durationSec, temporaryDirectory };
     const rendered = renderStems(phrases.map(createStem), options);
     return writeSound(`effects/${id}`, applyFadeOut(rendered), EFFECT_LUFS);
   });

@@ -28,7 +28,7 @@ function getLoopSec(tune: Tune): number {
   return (tune.bars.length * tune.beatsPerBar * 60) / tune.beatsPerMinute;
 }
 
-/** Folds the reverb tail onto the start, and puts both loop points in the closing rest. */
+/** Mixes the reverb tail into the start, and puts both loop points in the closing rest. */
 function createLoop(rendered: Pcm, loopSec: number): Pcm {
   const loopLength = countSamples(rendered, loopSec);
   const leadInLength = countSamples(rendered, 2 * LOOP_MARGIN_SEC);
@@ -50,20 +50,20 @@ function measureJoinErrorDb(name: string, loopSec: number): number {
   return Math.round(20 * Math.log10(Math.max(MIN_16_BIT_STEP, ...errors)));
 }
 
-function generateTrack(tune: Tune, scratchDirectory: string): MusicMeasurement {
+function generateTrack(tune: Tune, temporaryDirectory: string): MusicMeasurement {
   const name = `music/${tune.id}`;
   const loopSec = getLoopSec(tune);
   const rendered = renderStems(arrangeTune(tune), {
     beatsPerMinute: tune.beatsPerMinute,
     durationSec: loopSec + REVERB_TAIL_SEC,
-    scratchDirectory,
+    temporaryDirectory,
   });
   const measurement = writeSound(name, createLoop(rendered, loopSec), MUSIC_LUFS);
   return { ...measurement, joinErrorDb: measureJoinErrorDb(name, loopSec) };
 }
 
-export async function generateMusic(scratchDirectory: string): Promise<MusicMeasurement[]> {
-  const measurements = TUNES.map((tune) => generateTrack(tune, scratchDirectory));
+export async function generateMusic(temporaryDirectory: string): Promise<MusicMeasurement[]> {
+  const measurements = TUNES.map((tune) => generateTrack(tune, temporaryDirectory));
   const entries = TUNES.map((tune) => {
     const loopEndSec = LOOP_MARGIN_SEC + getLoopSec(tune);
     return `{ assetId: ${tune.id}, loopStartSec: ${LOOP_MARGIN_SEC}, loopEndSec: ${loopEndSec} }`;

@@ -22,17 +22,17 @@ const VOICE_FILTER = [
   `adelay=${LEADING_SILENCE_MS}`,
 ].join(',');
 
-interface Character {
+interface VoiceParameters {
   speed: number;
   /** Below 1, the speaker sounds larger. */
   formantScale: number;
   /** Festival's voice has a median pitch of about 176 Hz. */
   medianPitchHz: number;
-  /** Above 1, the intonation is livelier. */
+  /** Above 1, the pitch varies more. */
   pitchRangeScale: number;
 }
 
-const CHARACTERS: Record<BuiltInVoiceId, Character> = {
+const VOICE_PARAMETERS: Record<BuiltInVoiceId, VoiceParameters> = {
   bunny: { speed: 0.93, formantScale: 0.98, medianPitchHz: 210, pitchRangeScale: 1.3 },
   bear: { speed: 0.87, formantScale: 0.85, medianPitchHz: 115, pitchRangeScale: 1.2 },
 };
@@ -44,9 +44,9 @@ export interface VoiceMeasurement extends SoundMeasurement {
   wordErrorCount: number;
 }
 
-function synthesizeSpeech(voiceId: BuiltInVoiceId, text: string, scratchDirectory: string): Pcm {
-  const { speed, formantScale, medianPitchHz, pitchRangeScale } = CHARACTERS[voiceId];
-  const wavePath = path.join(scratchDirectory, 'speech.wav');
+function synthesizeSpeech(voiceId: BuiltInVoiceId, text: string, temporaryDirectory: string): Pcm {
+  const { speed, formantScale, medianPitchHz, pitchRangeScale } = VOICE_PARAMETERS[voiceId];
+  const wavePath = path.join(temporaryDirectory, 'speech.wav');
   runProgram('festival', [
     '--batch',
     '(voice_cmu_us_slt_arctic_hts)',
@@ -58,8 +58,8 @@ function synthesizeSpeech(voiceId: BuiltInVoiceId, text: string, scratchDirector
   return decodeFile(wavePath, VOICE_FORMAT, VOICE_FILTER);
 }
 
-function recognizeSpeech(name: string, scratchDirectory: string): string {
-  const wavePath = path.join(scratchDirectory, 'recognition.wav');
+function recognizeSpeech(name: string, temporaryDirectory: string): string {
+  const wavePath = path.join(temporaryDirectory, 'recognition.wav');
   runProgram('ffmpeg', ['-y', '-i', getSoundPath(name), '-ar', '16000', wavePath]);
   const { stdout } = runProgram('pocketsphinx_continuous', ['-infile', wavePath]);
   return splitWords(stdout.toString()).join(' ');
@@ -68,12 +68,12 @@ function recognizeSpeech(name: string, scratchDirectory: string): string {
 function generateClip(
   voiceId: BuiltInVoiceId,
   { clipName, text }: { clipName: string; text: string },
-  scratchDirectory: string,
+  temporaryDirectory: string,
 ): VoiceMeasurement {
   const name = `${voiceId}/${clipName}`;
-  const speech = synthesizeSpeech(voiceId, text, scratchDirectory);
+  const speech = synthesizeSpeech(voiceId, text, temporaryDirectory);
   const measurement = writeSound(name, speech, VOICE_LUFS);
-  const recognizedText = recognizeSpeech(name, scratchDirectory);
+  const recognizedText = recognizeSpeech(name, temporaryDirectory);
   return {
     ...measurement,
     text,
@@ -92,9 +92,9 @@ function writeClipIndex(voiceId: BuiltInVoiceId): Promise<void> {
   ]);
 }
 
-export async function generateVoices(scratchDirectory: string): Promise<VoiceMeasurement[]> {
+export async function generateVoices(temporaryDirectory: string): Promise<VoiceMeasurement[]> {
   await Promise.all(BUILT_IN_VOICE_IDS.map(writeClipIndex));
   return BUILT_IN_VOICE_IDS.flatMap((voiceId) =>
-    listClips(voiceId).map((clip) => generateClip(voiceId, clip, scratchDirectory)),
+    listClips(voiceId).map((clip) => generateClip(voiceId, clip, temporaryDirectory)),
   );
 }

@@ -9,11 +9,11 @@ import { generateVoices } from './generateVoices';
 import { listLimitViolations, summarizeMeasurements } from './report';
 import { writeFormattedFile } from './soundFiles';
 
-async function generateAudio(scratchDirectory: string): Promise<void> {
+async function generateAudio(temporaryDirectory: string): Promise<void> {
   const measurements = {
-    music: await generateMusic(scratchDirectory),
-    effects: generateEffects(scratchDirectory),
-    voices: await generateVoices(scratchDirectory),
+    music: await generateMusic(temporaryDirectory),
+    effects: generateEffects(temporaryDirectory),
+    voices: await generateVoices(temporaryDirectory),
   };
   await writeFormattedFile('tools/audio/measurements.json', JSON.stringify(measurements));
   console.log(summarizeMeasurements(measurements).join('\n'));
@@ -23,5 +23,7 @@ async function generateAudio(scratchDirectory: string): Promise<void> {
   if (violations.length > 0) process.exitCode = 1;
 }
 
-const scratchDirectory = mkdtempSync(path.join(tmpdir(), 'generate-audio-'));
-void generateAudio(scratchDirectory).finally(() => rmSync(scratchDirectory, { recursive: true }));
+const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'generate-audio-'));
+void generateAudio(temporaryDirectory).finally(() =>
+  rmSync(temporaryDirectory, { recursive: true }),
+);

@@ -67,9 +67,9 @@ function createMidiFile({ instrument, pan, notes }: Stem, beatsPerMinute: number
   return Uint8Array.from(writeMidi({ header, tracks: [track] }));
 }
 
-function renderStem(stem: Stem, beatsPerMinute: number, scratchDirectory: string): Pcm {
-  const midiPath = path.join(scratchDirectory, 'stem.mid');
-  const wavePath = path.join(scratchDirectory, 'stem.wav');
+function renderStem(stem: Stem, beatsPerMinute: number, temporaryDirectory: string): Pcm {
+  const midiPath = path.join(temporaryDirectory, 'stem.mid');
+  const wavePath = path.join(temporaryDirectory, 'stem.wav');
   writeFileSync(midiPath, createMidiFile(stem, beatsPerMinute));
   runProgram('fluidsynth', [
     ...['--no-shell', '--no-midi-in', '--chorus=0', '--gain=0.6', '--audio-file-format=float'],
@@ -84,10 +84,10 @@ function renderStem(stem: Stem, beatsPerMinute: number, scratchDirectory: string
 /** Renders each stem alone, so that its `levelDb` holds whatever the instrument's own volume. */
 export function renderStems(
   stems: Stem[],
-  options: { beatsPerMinute: number; durationSec: number; scratchDirectory: string },
+  options: { beatsPerMinute: number; durationSec: number; temporaryDirectory: string },
 ): Pcm {
-  const { beatsPerMinute, durationSec, scratchDirectory } = options;
-  const rendered = stems.map((stem) => renderStem(stem, beatsPerMinute, scratchDirectory));
+  const { beatsPerMinute, durationSec, temporaryDirectory } = options;
+  const rendered = stems.map((stem) => renderStem(stem, beatsPerMinute, temporaryDirectory));
   const samples = Float32Array.from(
     { length: countSamples(STEREO_FORMAT, durationSec) },
     (_, index) => rendered.reduce((sum, stem) => sum + (stem.samples[index] ?? 0), 0),

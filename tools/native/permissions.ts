@@ -40,22 +40,22 @@ export interface PermissionSources {
 }
 
 export function findPermissionProblems(sources: PermissionSources): string[] {
-  const used = CAPABILITIES.filter(({ usage }) => usage.test(sources.adapterCode));
+  const capabilities = CAPABILITIES.filter(({ usage }) => usage.test(sources.adapterCode));
   const unknownRequests = (sources.adapterCode.match(/PERMISSIONS\.\w+\.\w+/g) ?? []).filter(
     (request) => !CAPABILITIES.some(({ usage }) => usage.test(request)),
   );
   return [
     ...unknownRequests.map((request) => `${request} is missing from CAPABILITIES`),
-    ...findAndroidProblems(used, sources),
-    ...findIosProblems(used, sources),
+    ...findAndroidProblems(capabilities, sources),
+    ...findIosProblems(capabilities, sources),
   ];
 }
 
-function findAndroidProblems(used: Capability[], sources: PermissionSources): string[] {
-  const required = used.flatMap(({ androidPermissions = [] }) => androidPermissions);
-  const own = parsePermissions(sources.appManifest);
-  const removed = own.filter(({ isRemoved }) => isRemoved).map(({ name }) => name);
-  const merged = [...own, ...sources.libraryManifests.flatMap(parsePermissions)]
+function findAndroidProblems(capabilities: Capability[], sources: PermissionSources): string[] {
+  const required = capabilities.flatMap(({ androidPermissions = [] }) => androidPermissions);
+  const appPermissions = parsePermissions(sources.appManifest);
+  const removed = appPermissions.filter(({ isRemoved }) => isRemoved).map(({ name }) => name);
+  const merged = [...appPermissions, ...sources.libraryManifests.flatMap(parsePermissions)]
     .map(({ name }) => name)
     .filter((name) => !removed.includes(name));
 
@@ -69,8 +69,8 @@ function findAndroidProblems(used: Capability[], sources: PermissionSources): st
   ];
 }
 
-function findIosProblems(used: Capability[], sources: PermissionSources): string[] {
-  const usageKeys = used.flatMap(({ iosUsageKey }) => iosUsageKey ?? []);
+function findIosProblems(capabilities: Capability[], sources: PermissionSources): string[] {
+  const usageKeys = capabilities.flatMap(({ iosUsageKey }) => iosUsageKey ?? []);
   return [
     ...usageKeys
       .filter((key) => !sources.infoPlist[key])
@@ -80,7 +80,7 @@ function findIosProblems(used: Capability[], sources: PermissionSources): string
         .filter((key) => !new RegExp(`^"${key}" = "[^"]+";$`, 'm').test(text))
         .map((key) => `${filePath} has no text for ${key}`),
     ),
-    ...used
+    ...capabilities
       .flatMap(({ podHandler }) => podHandler ?? [])
       .filter((handler) => !sources.podfile.includes(`'${handler}'`))
       .map((handler) => `setup_permissions in the Podfile lacks ${handler}`),

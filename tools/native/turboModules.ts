@@ -15,7 +15,7 @@ const KOTLIN_DIRECTORY = `${ANDROID_MAIN_DIRECTORY}/java/app/childtraveltime`;
 /** The sources of one of the app's own Turbo Modules. */
 export interface TurboModuleSources {
   name: string;
-  /** The next three are codegen's output. */
+  /** `javaSpec`, `objectiveCSpec` and `moduleProviders` are codegen's output. */
   javaSpec: string;
   objectiveCSpec: string;
   moduleProviders: string;

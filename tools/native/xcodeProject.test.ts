@@ -17,9 +17,9 @@ test('accepts a compiled source file and a localized resource', () => {
   expect(findXcodeProblems(objects, buildInputs, () => true)).toEqual([]);
 });
 
-test('reports a file that the project names but that does not exist', () => {
+test('reports a file that the project references but that does not exist', () => {
   expect(findXcodeProblems(objects, [], (file) => file !== 'App/A.swift')).toEqual([
-    'The project names App/A.swift, which does not exist',
+    'The project references App/A.swift, which does not exist',
   ]);
 });
 

@@ -18,7 +18,7 @@ export function findXcodeProblems(
   buildInputs: string[],
   fileExists: (filePath: string) => boolean,
 ): string[] {
-  const namedPaths = Object.values(objects.PBXFileReference ?? {})
+  const referencedPaths = Object.values(objects.PBXFileReference ?? {})
     .filter(({ sourceTree }) => sourceTree === '"<group>"')
     .map(getPath)
     // `pod install` writes these.
@@ -27,9 +27,9 @@ export function findXcodeProblems(
   const copiedPaths = listPhasePaths(objects, 'PBXResourcesBuildPhase');
 
   return [
-    ...namedPaths
+    ...referencedPaths
       .filter((filePath) => !fileExists(filePath))
-      .map((filePath) => `The project names ${filePath}, which does not exist`),
+      .map((filePath) => `The project references ${filePath}, which does not exist`),
     ...buildInputs
       .filter((filePath) => {
         const phasePaths = /\.(swift|mm?)$/.test(filePath) ? compiledPaths : copiedPaths;

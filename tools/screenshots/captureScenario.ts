@@ -11,7 +11,7 @@ import { formatSize, type DeviceSize } from './deviceSizes';
 import type { Scenario } from './scenario';
 
 /** Longer than a screen's cross-fade and the safe-area provider's update. */
-const SETTLE_DELAY_MS = 350;
+const LAYOUT_DELAY_MS = 350;
 const ACTION_TIMEOUT_MS = 60_000;
 
 export interface CaptureOptions {
@@ -70,13 +70,13 @@ async function captureVariants(
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
     await page.setViewportSize(PHONE_VIEWPORT);
     await installApp(capturePage, url, scenario.seed);
-    // At rest both settings look the same, and a still car is faster and gives stable pictures.
+    // Reduce Motion stops the car animation, which makes screenshots faster and repeatable.
     await page.evaluate((isReduceMotionEnabled) => {
       window.simulator.device.accessibility.setValue({ textScale: 1, isReduceMotionEnabled });
     }, !scenario.isTransient);
     await scenario.reachState(createAppDriver(page, language));
     await page.evaluate(() => window.simulator.stopClock());
-    // A finger leaves no hover state behind.
+    // Clears the hover state, which a touch screen does not have.
     await page.mouse.move(0, 0);
     for (const variant of variants) {
       await applyVariant(capturePage, variant, scenario.isKeyboardOpen);
@@ -107,7 +107,7 @@ async function applyVariant(
     const { accessibility } = window.simulator.device;
     accessibility.setValue({ ...accessibility.getSnapshot(), textScale: scale });
   }, textScale);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate(() =>
     Promise.allSettled([...document.images].map((image) => image.decode())),
   );

@@ -36,9 +36,9 @@ async function captureScreenshots(): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
 
   const browser = await launchChromium();
-  const outDir = await mkdtemp(path.join(tmpdir(), 'screenshots-build-'));
+  const buildDirectory = await mkdtemp(path.join(tmpdir(), 'screenshots-build-'));
   try {
-    const server = await servePreviewBuild(outDir);
+    const server = await servePreviewBuild(buildDirectory);
     await captureScenarios(scenarios, {
       browser,
       previewUrl: getLocalUrl(server),
@@ -49,18 +49,18 @@ async function captureScreenshots(): Promise<void> {
     }).finally(() => server.close());
   } finally {
     await browser.close();
-    await rm(outDir, { recursive: true });
+    await rm(buildDirectory, { recursive: true });
   }
 }
 
-async function servePreviewBuild(outDir: string): ReturnType<typeof preview> {
+async function servePreviewBuild(buildDirectory: string): ReturnType<typeof preview> {
   const input = path.join(__dirname, '../../dev/preview/app.html');
   await build({
     ...PREVIEW_CONFIG,
     logLevel: 'error',
-    build: { outDir, minify: false, rolldownOptions: { input } },
+    build: { outDir: buildDirectory, minify: false, rolldownOptions: { input } },
   });
-  return preview({ ...PREVIEW_CONFIG, build: { outDir }, preview: { port: 0 } });
+  return preview({ ...PREVIEW_CONFIG, build: { outDir: buildDirectory }, preview: { port: 0 } });
 }
 
 async function captureScenarios(scenarios: Scenario[], options: CaptureOptions): Promise<void> {

@@ -12,7 +12,7 @@ export const albumScenarios: Scenario[] = [
   { name: 'album-cards', seed: (context) => seedCards(context, 11), reachState: openAlbum },
   { name: 'album-1000Cards', seed: (context) => seedCards(context, 1000), reachState: openAlbum },
   {
-    name: 'album-closeUp',
+    name: 'album-cardDetail',
     seed: (context) => seedCards(context, 5),
     async reachState(app) {
       await openAlbum(app);

@@ -6,10 +6,13 @@ import { gateScenarios } from './gate';
 import { homeScenarios } from './home';
 import { journeyScenarios } from './journey';
 import { parentMenuScenarios } from './parentMenu';
+import { photoScenarios } from './photos';
+import { savedPlaceScenarios } from './savedPlaces';
 import { searchScenarios } from './search';
 import { settingsScenarios } from './settings';
 import { timerScenarios } from './timer';
 import { tripPreviewScenarios } from './tripPreview';
+import { voiceRecorderScenarios } from './voiceRecorder';
 
 export const ALL_SCENARIOS: Scenario[] = [
   ...homeScenarios,
@@ -23,4 +26,7 @@ export const ALL_SCENARIOS: Scenario[] = [
   ...albumScenarios,
   ...crashScenarios,
   ...settingsScenarios,
+  ...photoScenarios,
+  ...voiceRecorderScenarios,
+  ...savedPlaceScenarios,
 ];

@@ -25,7 +25,8 @@ export const gateScenarios: Scenario[] = [
     isParentScreen: true,
     async reachState(app) {
       await app.pressControl(app.t('common.startTrip'));
-      for (let attempt = 0; attempt < 3; attempt += 1) await app.enterGateAnswer(WRONG_ANSWER);
+      for (let attemptIndex = 0; attemptIndex < 3; attemptIndex += 1)
+        await app.enterGateAnswer(WRONG_ANSWER);
       await app.waitForText(app.t('gate.lockedTitle'));
     },
   },

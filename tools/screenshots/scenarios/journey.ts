@@ -2,12 +2,12 @@ import { savePreferences } from '../../../src/storage/preferences';
 import type { AppDriver } from '../../../test/browser/appDriver';
 import type { Scenario } from '../scenario';
 import {
+  disableGpsSignal,
+  disconnectNetwork,
+  enableChildLock,
   failRequests,
   failWrites,
-  goOffline,
-  loseGpsSignal,
   startTrip,
-  turnOnChildLock,
   waitForAnimations,
 } from './steps';
 
@@ -33,8 +33,8 @@ const scenarios: Scenario[] = [
     name: 'journey-offlineChildLockMusicOff',
     async reachState(app) {
       await driveToZoo(app, 5);
-      await goOffline(app);
-      await turnOnChildLock(app);
+      await disconnectNetwork(app);
+      await enableChildLock(app);
       await app.pressControl(app.t('journey.music'), 'switch');
     },
   },
@@ -59,7 +59,7 @@ const scenarios: Scenario[] = [
     name: 'journey-arrivalPrompt',
     async reachState(app) {
       await startTrip(app);
-      await loseGpsSignal(app);
+      await disableGpsSignal(app);
       await app.advanceTime(21 * 60);
       await app.waitForText(app.t('journey.arrivalPrompt'));
       await waitForAnimations(app);
@@ -97,7 +97,7 @@ const scenarios: Scenario[] = [
 
 export const journeyScenarios: Scenario[] = [
   { name: 'journey-start', reachState: startTrip },
-  // The voice's speech bubble would come and go between the sizes.
+  // The voice's speech bubble would be visible at some sizes and not at others.
   ...scenarios.map((scenario): Scenario => ({
     ...scenario,
     seed: (context) => savePreferences(context, { voiceOn: false }),

@@ -3,7 +3,7 @@ import type { StorageContext } from '../../../src/storage/sql';
 import type { AppDriver } from '../../../test/browser/appDriver';
 import { seedPlaces } from '../../../test/seedData';
 import type { Scenario } from '../scenario';
-import { failRequests, failWrites, goOffline, LONG_PLACE_NAME } from './steps';
+import { disconnectNetwork, failRequests, failWrites, LONG_PLACE_NAME } from './steps';
 
 function seedHistory(context: StorageContext): void {
   seedPlaces(context, ['Seaside Zoo', 'Willow Farm', LONG_PLACE_NAME, 'Sandy Cove']);
@@ -20,7 +20,7 @@ async function showResults(app: AppDriver): Promise<void> {
 }
 
 async function openSearchOffline(app: AppDriver): Promise<void> {
-  await goOffline(app);
+  await disconnectNetwork(app);
   await app.openSearch();
   await app.waitForText(app.t('search.offlineTitle'));
 }

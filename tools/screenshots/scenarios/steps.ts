@@ -31,11 +31,11 @@ export async function leaveJourney(app: AppDriver): Promise<void> {
   await app.pressControl(app.t('menu.goHome'));
 }
 
-export function goOffline({ page }: AppDriver): Promise<void> {
+export function disconnectNetwork({ page }: AppDriver): Promise<void> {
   return page.evaluate(() => window.simulator.device.connectivity.setValue(false));
 }
 
-export function turnOnChildLock({ page }: AppDriver): Promise<void> {
+export function enableChildLock({ page }: AppDriver): Promise<void> {
   return page.evaluate(() => window.simulator.device.childLock.setValue(true));
 }
 
@@ -45,10 +45,19 @@ export function failRequests({ page }: AppDriver, failure: number | 'timeout'): 
   }, failure);
 }
 
-export function loseGpsSignal({ page }: AppDriver): Promise<void> {
+export function disableGpsSignal({ page }: AppDriver): Promise<void> {
   return page.evaluate(() => {
     window.simulator.device.location.conditions.hasSignal = false;
   });
+}
+
+export function setPermissionAnswer(
+  { page }: AppDriver,
+  answer: 'denied' | 'approximate',
+): Promise<void> {
+  return page.evaluate((value) => {
+    window.simulator.device.location.conditions.permissionAnswer = value;
+  }, answer);
 }
 
 /** Makes every write fail, as on a full disk. */
@@ -58,7 +67,7 @@ export function failWrites({ page }: AppDriver): Promise<void> {
   });
 }
 
-/** Waits in real time for a piece to settle and the car to roll, or for a card to flip. */
+/** Waits in real time for the animations of a new piece, the car or a card flip. */
 export function waitForAnimations({ page }: AppDriver): Promise<void> {
   return page.waitForTimeout(2000);
 }

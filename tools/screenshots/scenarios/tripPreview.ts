@@ -2,15 +2,16 @@ import type { AppDriver } from '../../../test/browser/appDriver';
 import { seedPlaces } from '../../../test/seedData';
 import type { Scenario } from '../scenario';
 import {
+  disableGpsSignal,
+  disconnectNetwork,
+  enableChildLock,
   failRequests,
-  goOffline,
   leaveJourney,
   LONG_PLACE_NAME,
-  loseGpsSignal,
   previewTrip,
+  setPermissionAnswer,
   startTimerTrip,
   startTrip,
-  turnOnChildLock,
 } from './steps';
 
 async function showEstimate(app: AppDriver, placeName?: string): Promise<void> {
@@ -23,12 +24,6 @@ async function previewSavedZoo(app: AppDriver): Promise<void> {
   await app.passGate();
 }
 
-function setPermissionAnswer({ page }: AppDriver, answer: 'denied' | 'approximate'): Promise<void> {
-  return page.evaluate((value) => {
-    window.simulator.device.location.conditions.permissionAnswer = value;
-  }, answer);
-}
-
 const scenarios: Scenario[] = [
   { name: 'tripPreview-ready', reachState: showEstimate },
   { name: 'tripPreview-android', platform: 'android', reachState: showEstimate },
@@ -38,7 +33,7 @@ const scenarios: Scenario[] = [
   {
     name: 'tripPreview-childLockOn',
     async reachState(app) {
-      await turnOnChildLock(app);
+      await enableChildLock(app);
       await showEstimate(app);
     },
   },
@@ -55,7 +50,7 @@ const scenarios: Scenario[] = [
     name: 'tripPreview-rough',
     seed: (context) => seedPlaces(context, ['Seaside Zoo']),
     async reachState(app) {
-      await goOffline(app);
+      await disconnectNetwork(app);
       await previewSavedZoo(app);
       await app.waitForText(app.t('preview.roughTitle'));
     },
@@ -78,7 +73,7 @@ const scenarios: Scenario[] = [
   {
     name: 'tripPreview-noGps',
     async reachState(app) {
-      await loseGpsSignal(app);
+      await disableGpsSignal(app);
       await previewTrip(app);
       await app.advanceTime(10);
       await app.waitForText(app.t('preview.noFixTitle'));
