@@ -1,7 +1,7 @@
 import type { LocationFix } from '../domain/locationFix';
 import type { Unsubscribe } from '../domain/observableValue';
 import { isAccurateFix, isValidFix } from '../domain/trip/fixes';
-import type { Services } from '../services';
+import type { LocationService, Services } from '../services';
 
 const FIRST_FIX_TIMEOUT_MS = 10_000;
 /** A receiver that has just started often reports a cell tower's position before its own. */
@@ -17,6 +17,18 @@ export function getCurrentPosition(services: PositionServices): Promise<Location
       resolve(null);
     });
   });
+}
+
+/** Like `getCurrentPosition`, but never an approximate fix: a wrong home would prevent arrival. */
+export function getAccuratePosition({
+  location,
+  clock,
+}: PositionServices): Promise<LocationFix | null> {
+  const watchPosition: LocationService['watchPosition'] = (listener) =>
+    location.watchPosition((fix) => {
+      if (isAccurateFix(fix)) listener(fix);
+    });
+  return getCurrentPosition({ location: { ...location, watchPosition }, clock });
 }
 
 /**

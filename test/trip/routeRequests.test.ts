@@ -103,6 +103,20 @@ describe('a jump in position', () => {
     expect(trip.getView().stepsRevealed).toBe(0);
   });
 
+  test.each([
+    { speedKmh: 240, expectedRequestCount: 2 },
+    { speedKmh: 260, expectedRequestCount: 1 },
+  ])(
+    'at $speedKmh km/h leaves $expectedRequestCount requests',
+    async ({ speedKmh, expectedRequestCount }) => {
+      const trip = await startLocationTrip(1200);
+      await trip.applyEvents(POSITION_LOST);
+      await trip.advanceTime(9);
+      await trip.advanceSecond([moveTo(20_000 - (speedKmh / 3.6) * 10)]);
+      expect(trip.requests).toHaveLength(expectedRequestCount);
+    },
+  );
+
   test('feeds an estimate once the next fix confirms it', async () => {
     const trip = await startLocationTrip(1200);
     await trip.advanceTime(10);

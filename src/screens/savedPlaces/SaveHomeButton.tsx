@@ -7,22 +7,11 @@ import { showNotice } from '../../components/NoticeHost';
 import { ProblemDialog } from '../../components/ProblemDialog';
 import { useStoreWriter } from '../../components/useStoreWriter';
 import type { LocationFix } from '../../domain/locationFix';
-import { isAccurateFix } from '../../domain/trip/fixes';
-import type { LocationService, Services } from '../../services';
 import { saveHome } from '../../storage/places';
 import { centeredColumn } from '../../theme';
-import { getCurrentPosition } from '../../trip/currentPosition';
+import { getAccuratePosition } from '../../trip/currentPosition';
 
 type Problem = 'denied' | 'approximate' | 'noFix';
-
-/** Skips the coarse fixes that come first: an inaccurate home would prevent arrival detection. */
-function getAccuratePosition({ location, clock }: Services): Promise<LocationFix | null> {
-  const watchPosition: LocationService['watchPosition'] = (listener) =>
-    location.watchPosition((fix) => {
-      if (isAccurateFix(fix)) listener(fix);
-    });
-  return getCurrentPosition({ location: { ...location, watchPosition }, clock });
-}
 
 export function SaveHomeButton(): ReactElement {
   const { t } = useTranslation(['settings', 'app']);
