@@ -22,6 +22,8 @@ export interface Services {
   appState: ObservableValue<AppState>;
   /** True while Guided Access or app pinning is on. */
   childLock: ObservableValue<boolean>;
+  /** True while the on-screen keyboard is visible. */
+  keyboard: ObservableValue<boolean>;
   accessibility: ObservableValue<AccessibilitySettings>;
   /** Android's back button. Only the newest listener gets a press, and the system does not. */
   backButton: { interceptPresses: (listener: () => void) => Unsubscribe };

@@ -21,7 +21,7 @@ export const colors = {
   controlOff: '#7C7A92',
   scrim: 'rgba(43, 42, 76, 0.62)',
   deepScrim: 'rgba(43, 42, 76, 0.9)',
-  nightScrim: 'rgba(18, 15, 72, 0.52)',
+  nightScrim: 'rgba(24, 20, 96, 0.4)',
   clockWedge: '#E34F38',
   slotEmpty: '#6256BC',
   slotOutline: '#8479D6',

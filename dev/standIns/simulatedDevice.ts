@@ -19,6 +19,7 @@ export interface SimulatedDevice {
   connectivity: WritableValue<boolean>;
   appState: WritableValue<AppState>;
   childLock: WritableValue<boolean>;
+  keyboard: WritableValue<boolean>;
   accessibility: WritableValue<AccessibilitySettings>;
   backButton: SimulatedBackButton;
   keepAwake: Services['keepAwake'] & WritableValue<boolean>;
@@ -36,6 +37,7 @@ export function createSimulatedDevice(clock: Clock, backend: PlaceService): Simu
     connectivity,
     appState: createObservableValue<AppState>('active'),
     childLock: createObservableValue(false),
+    keyboard: createObservableValue(false),
     accessibility: createObservableValue<AccessibilitySettings>({
       textScale: 1,
       isReduceMotionEnabled: false,

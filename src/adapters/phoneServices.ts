@@ -10,6 +10,7 @@ import { createConnectivity } from './connectivity';
 import { createDatabase } from './database';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
+import { createKeyboard } from './keyboard';
 import { readLocale } from './locale';
 import { createLocationService } from './location';
 import { createLocationPermissionService } from './locationPermission';
@@ -43,6 +44,7 @@ export function createPhoneServices(placeService: PlaceService): Services {
     connectivity: createConnectivity(appState),
     appState,
     childLock: createChildLock(),
+    keyboard: createKeyboard(),
     accessibility: createAccessibility(),
     backButton,
     keepAwake,

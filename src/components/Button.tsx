@@ -33,7 +33,7 @@ export function Button({
   disabled = false,
   style,
 }: ButtonProps): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
   const { face, edge, text } = VARIANTS[disabled ? 'disabled' : variant];
   const isPrimary = variant === 'primary';
   const primaryTextVariant = isNarrow ? 'section' : 'title';
@@ -52,7 +52,7 @@ export function Button({
       style={style}
     >
       {isPrimary && <Highlight />}
-      {icon && <Icon name={icon} color={text} size={isPrimary ? 26 : 20} />}
+      {icon && !isLargeText && <Icon name={icon} color={text} size={isPrimary ? 26 : 20} />}
       <AppText variant={isPrimary ? primaryTextVariant : 'rowTitle'} color={text} align="center">
         {label}
       </AppText>

@@ -23,11 +23,11 @@ export function ConfirmDialog({
   ...messageProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isLargeText } = useLayout();
+  const { isShort } = useLayout();
   return (
     <Dialog onDismiss={onCancel}>
       <StateMessage {...messageProps} />
-      <View style={[styles.actions, isShort && !isLargeText && styles.actionRow]}>
+      <View style={[styles.actions, isShort && styles.actionRow]}>
         <Button variant="danger" label={confirmLabel} onPress={onConfirm} style={styles.action} />
         <Button
           variant="plain"

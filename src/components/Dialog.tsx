@@ -14,7 +14,7 @@ interface DialogProps {
 /** A parent's dialog, shown while it is mounted. It hides while the parent gate is showing. */
 export function Dialog({ onDismiss, children }: DialogProps): ReactElement {
   const hasPass = useObservable(useRuntime().parentPass);
-  const { insets } = useLayout();
+  const { insets, pageMargin, isShort } = useLayout();
   return (
     <Modal
       transparent
@@ -34,7 +34,11 @@ export function Dialog({ onDismiss, children }: DialogProps): ReactElement {
             { paddingBottom: insets.bottom + spacing.l },
           ]}
         >
-          <View collapsable={false} onAccessibilityEscape={onDismiss} style={styles.card}>
+          <View
+            collapsable={false}
+            onAccessibilityEscape={onDismiss}
+            style={[styles.card, { maxWidth: isShort ? 600 : 440, paddingHorizontal: pageMargin }]}
+          >
             {children}
           </View>
         </ScrollView>
@@ -53,9 +57,8 @@ const styles = StyleSheet.create({
   },
   card: {
     width: '100%',
-    maxWidth: 440,
     gap: spacing.m,
-    padding: spacing.margin,
+    paddingVertical: spacing.margin,
     borderRadius: radii.board,
     backgroundColor: colors.background,
   },

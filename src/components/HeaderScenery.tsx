@@ -21,16 +21,23 @@ export interface HeroPicture {
   bottomOverflow?: number;
 }
 
-/** The hills under a parent screen's title. With `hero`, the next element overlaps the grass. */
-export function HeaderScenery({ hero }: { hero?: HeroPicture[] }): ReactElement {
-  const { width, height, isShort, isTablet } = useLayout();
+interface HeaderSceneryProps {
+  hero?: HeroPicture[];
+  /** Leaves only the page's curved edge. */
+  isCollapsed: boolean;
+}
 
-  if (!hero || isShort) {
+/** The hills under a parent screen's title. With `hero`, the next element overlaps the grass. */
+export function HeaderScenery({ hero, isCollapsed }: HeaderSceneryProps): ReactElement {
+  const { width, height, isTablet } = useLayout();
+
+  if (!hero || isCollapsed) {
+    const hasHills = !isCollapsed && height >= 600;
     const hillsHeight = Math.max(64, (width / HILLS_WIDTH) * HILLS_HEIGHT);
     return (
-      <View style={[styles.scenery, styles.withoutHero, { height: isShort ? 16 : hillsHeight }]}>
-        {!isShort && <SkyGradient />}
-        {!isShort && <Hills height={hillsHeight} />}
+      <View style={[styles.scenery, styles.withoutHero, { height: hasHills ? hillsHeight : 16 }]}>
+        {hasHills && <SkyGradient />}
+        {hasHills && <Hills height={hillsHeight} />}
         <PageCurve />
       </View>
     );

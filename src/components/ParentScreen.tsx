@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useObservable, useServices } from '../appContext';
 import { centeredColumn, colors, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { HeaderScenery, type HeroPicture } from './HeaderScenery';
@@ -16,7 +17,7 @@ export interface ParentScreenProps {
   hero?: HeroPicture[];
   /** The main action. It stays in view, except where that would leave too little room to scroll. */
   footer?: ReactNode;
-  /** Lets a footer of one button move to the title bar of a short screen, and stay in view. */
+  /** The footer is one button, so it stays in view at any text size and in a short screen's title bar. */
   isFooterCompact?: boolean;
   /** Lets the content use a wide screen's width: for `Columns` and grids. */
   isFullWidth?: boolean;
@@ -41,6 +42,7 @@ export function ParentScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { insets, pageMargin, isShort, isWide, isNarrow, isLargeText, isTablet } = useLayout();
+  const isKeyboardVisible = useObservable(useServices().keyboard);
   const horizontalPadding = {
     paddingLeft: insets.left + pageMargin,
     paddingRight: insets.right + pageMargin,
@@ -49,7 +51,10 @@ export function ParentScreen({
   const maxWidth = isFullWidth ? sizes.twoColumnWidth : sizes.columnWidth;
   const isFooterInTitleBar = isFooterCompact && isShort && isWide;
   const hasFooter = Boolean(footer) && !isFooterInTitleBar;
-  const isFooterPinned = hasFooter && !isShort && (isTablet || !isLargeText);
+  const hasRoomForFooter = !isShort && (isTablet || !isLargeText || isFooterCompact);
+  const isFooterPinned = hasFooter && hasRoomForFooter && !isKeyboardVisible;
+  // A long title in large text needs the room that would balance the back button.
+  const isTitleCentered = !isLargeText || isWide || title.length <= 10;
   const footerContent = hasFooter && <View style={styles.footer}>{footer}</View>;
 
   return (
@@ -67,7 +72,7 @@ export function ParentScreen({
             variant={isNarrow ? 'section' : 'title'}
             role="heading"
             align={isFooterInTitleBar ? 'left' : 'center'}
-            style={[styles.title, !isLargeText && styles.centeredTitle]}
+            style={[styles.title, isTitleCentered && styles.centeredTitle]}
           >
             {title}
           </AppText>
@@ -80,7 +85,7 @@ export function ParentScreen({
         contentContainerStyle={styles.scrollContent}
       >
         <View style={styles.overscrollSky} />
-        <HeaderScenery hero={hero} />
+        <HeaderScenery hero={hero} isCollapsed={isShort || isKeyboardVisible} />
         <View style={[styles.body, horizontalPadding, !isFooterPinned && bottomPadding]}>
           <View style={[styles.content, { maxWidth }]}>{children}</View>
           {!isFooterPinned && footerContent}

@@ -23,7 +23,7 @@ export function RewardCard({ cardId, caption, width, isPressed }: RewardCardProp
   // The card is designed 166 points wide.
   const scale = width / 166;
   const edgeHeight = 4 * scale;
-  const captionSize = (caption.length > 11 ? 13 : 18) * scale;
+  const captionSize = (caption.length > 11 ? 14.5 : 18) * scale;
   const star = isRare && <Icon name="star" size={14 * scale} color={colors.surface} />;
 
   return (

@@ -5,7 +5,7 @@ import {
   ILLUSTRATIONS,
   type IllustrationName,
 } from '../content/illustrations';
-import { colors, spacing } from '../theme';
+import { centeredColumn, colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Picture } from './Picture';
 import { useAnnouncement } from './useAnnouncement';
@@ -26,32 +26,44 @@ export function StateMessage({
   message,
   children,
 }: StateMessageProps): ReactElement {
-  const { isShort, isNarrow } = useLayout();
+  const { isShort, isNarrow, isTablet, isLargeText } = useLayout();
+  const isSmallScreen = isShort || isNarrow;
+  const regularPictureHeight = isTablet ? 190 : 148;
+  const pictureHeight = isSmallScreen ? 104 : regularPictureHeight;
+  // With large text on a small screen, the picture would push the message out of view.
+  const hasPicture = !(isSmallScreen && isLargeText);
   useAnnouncement(title);
-  const pictureHeight = isShort || isNarrow ? 104 : 148;
+
   return (
-    <View style={styles.container}>
-      <Picture
-        source={ILLUSTRATIONS[illustration]}
-        width={pictureHeight * ILLUSTRATION_ASPECT_RATIO}
-        height={pictureHeight}
-        style={styles.picture}
-      />
-      <View style={styles.text}>
-        <AppText variant={isNarrow ? 'section' : 'figure'} role="heading" align="center">
-          {title}
-        </AppText>
-        <AppText color={colors.textSecondary} align="center">
-          {message}
-        </AppText>
+    <View style={[styles.container, isShort && styles.row]}>
+      {hasPicture && (
+        <Picture
+          source={ILLUSTRATIONS[illustration]}
+          width={pictureHeight * ILLUSTRATION_ASPECT_RATIO}
+          height={pictureHeight}
+          style={styles.picture}
+        />
+      )}
+      <View style={[styles.content, isShort && styles.rowContent]}>
+        <View style={styles.text}>
+          <AppText variant={isSmallScreen ? 'section' : 'figure'} role="heading" align="center">
+            {title}
+          </AppText>
+          <AppText color={colors.textSecondary} align="center">
+            {message}
+          </AppText>
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.m },
+  container: { ...centeredColumn, gap: spacing.m },
+  row: { flexDirection: 'row', alignItems: 'center' },
   picture: { alignSelf: 'center' },
+  content: { gap: spacing.m },
+  rowContent: { flex: 1 },
   text: { gap: spacing.xs },
 });

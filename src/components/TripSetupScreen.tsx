@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime, useTrip } from '../appContext';
 import type { DestinationPurpose } from '../routes';
 import { markPlaceUsed } from '../storage/places';
+import { centeredColumn } from '../theme';
 import { Button } from './Button';
 import { ParentScreen, type ParentScreenProps } from './ParentScreen';
 import { ReplaceTripDialog } from './ReplaceTripDialog';
@@ -58,28 +59,28 @@ export function TripSetupScreen({
 
   // The trip may have arrived while the parent was choosing, which leaves no puzzle to keep.
   const canKeepPuzzle = purpose === 'changeDestination' && hasOpenTrip;
-  const buttons = canKeepPuzzle ? (
-    <>
-      <Button
-        icon="puzzle-piece"
-        label={t('preview.keepPuzzle')}
-        disabled={!actions}
-        onPress={() => openJourney('redirectTrip')}
-      />
-      <Button
-        variant="secondary"
-        label={t('preview.newPuzzle')}
-        disabled={!actions}
-        onPress={() => openJourney('startTrip')}
-      />
-    </>
+  const mainButton = canKeepPuzzle ? (
+    <Button
+      icon="puzzle-piece"
+      label={t('preview.keepPuzzle')}
+      disabled={!actions}
+      onPress={() => openJourney('redirectTrip')}
+    />
   ) : (
     <Button icon="play" label={t('common.start')} disabled={!actions} onPress={requestStart} />
   );
 
   return (
-    <ParentScreen {...screenProps} footer={footer ?? buttons} isFooterCompact={!canKeepPuzzle}>
+    <ParentScreen {...screenProps} footer={footer ?? mainButton} isFooterCompact>
       {children}
+      {canKeepPuzzle && actions && (
+        <Button
+          variant="secondary"
+          label={t('preview.newPuzzle')}
+          style={centeredColumn}
+          onPress={() => openJourney('startTrip')}
+        />
+      )}
       {isConfirming && (
         <ReplaceTripDialog
           hasArrived={tripState === 'arrived'}

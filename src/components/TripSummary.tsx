@@ -47,7 +47,7 @@ export function TripSummary({ durationSec }: { durationSec: number }): ReactElem
         <View
           key={index}
           accessible
-          style={[styles.figure, isLargeText && !isTablet && styles.fullRow]}
+          style={[styles.figure, isTablet ? styles.equalShare : isLargeText && styles.fullRow]}
         >
           <AppText variant={valueVariant} align="center">
             {value}
@@ -64,5 +64,6 @@ export function TripSummary({ durationSec }: { durationSec: number }): ReactElem
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.s, columnGap: spacing.xs },
   figure: { flexGrow: 1 },
+  equalShare: { flexBasis: 0 },
   fullRow: { flexBasis: '100%' },
 });

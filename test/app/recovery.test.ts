@@ -158,7 +158,7 @@ describe('after an error', () => {
     );
     expect(screen.getByText(/^The app can’t open its storage/)).toBeVisible();
 
-    await pressButton('Keep going');
+    await pressButton('Try again');
 
     expect(screen.getByRole('button', { name: 'Start a trip' })).toBeVisible();
   });

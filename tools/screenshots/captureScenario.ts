@@ -100,9 +100,18 @@ async function applyVariant(
   isKeyboardOpen = false,
 ): Promise<void> {
   const insets = isKeyboardOpen ? { ...size.insets, bottom: 0 } : size.insets;
-  const height = isKeyboardOpen ? size.height - size.keyboardHeight : size.height;
+  const visibleHeight = isKeyboardOpen ? size.height - size.keyboardHeight : size.height;
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize({ width: size.width, height });
+  await page.setViewportSize({ width: size.width, height: size.height });
+  await page.evaluate(
+    ([isOpen, height]) => {
+      window.simulator.device.keyboard.setValue(isOpen);
+      // A phone's keyboard covers the window without resizing it. The transform confines dialogs too.
+      document.documentElement.style.background = '#C9CDD4';
+      document.body.style.cssText = `flex: none; height: ${height}px; transform: translateZ(0)`;
+    },
+    [isKeyboardOpen, visibleHeight] as const,
+  );
   await page.evaluate((scale) => {
     const { accessibility } = window.simulator.device;
     accessibility.setValue({ ...accessibility.getSnapshot(), textScale: scale });

@@ -192,7 +192,7 @@ export const settings: Translation<typeof englishSettings> = {
       },
     },
     mapTitle: 'Kartendaten',
-    mapLicense: 'Open Database License, openstreetmap.org/copyright',
+    mapLicense: 'Open Database License, openstreetmap.org/\u200Bcopyright',
     licensesTitle: 'Lizenzen',
     licensesRow: 'Schriften, Symbole, Töne und Software',
   },

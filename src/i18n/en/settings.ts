@@ -10,7 +10,7 @@ export const settings = {
     privacy: 'Privacy',
   },
   chooser: {
-    titles: { puzzle: 'Pick a puzzle', voice: 'Pick a voice', background: 'Pick a view' },
+    titles: { puzzle: 'Pick a puzzle', voice: 'Pick a voice', background: 'Pick a background' },
     done: 'Done',
   },
   photos: {
@@ -186,7 +186,7 @@ export const settings = {
       },
     },
     mapTitle: 'Map data',
-    mapLicense: 'Open Database Licence, openstreetmap.org/copyright',
+    mapLicense: 'Open Database Licence, openstreetmap.org/\u200Bcopyright',
     licensesTitle: 'Licences',
     licensesRow: 'Fonts, icons, sounds and software',
   },

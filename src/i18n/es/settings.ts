@@ -194,7 +194,7 @@ export const settings: Translation<typeof englishSettings> = {
       },
     },
     mapTitle: 'Datos del mapa',
-    mapLicense: 'Open Database License, openstreetmap.org/copyright',
+    mapLicense: 'Open Database License, openstreetmap.org/\u200Bcopyright',
     licensesTitle: 'Licencias',
     licensesRow: 'Fuentes, iconos, sonidos y software',
   },

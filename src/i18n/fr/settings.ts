@@ -201,7 +201,7 @@ export const settings: Translation<typeof englishSettings> = {
       },
     },
     mapTitle: 'Données cartographiques',
-    mapLicense: 'Open Database License, openstreetmap.org/copyright',
+    mapLicense: 'Open Database License, openstreetmap.org/\u200Bcopyright',
     licensesTitle: 'Licences',
     licensesRow: 'Polices, icônes, sons et logiciels',
   },

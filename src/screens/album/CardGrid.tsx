@@ -11,9 +11,8 @@ import { colors, radii, spacing } from '../../theme';
 import { SCALLOP_RADIUS } from './AlbumHeader';
 
 const GAP = spacing.l;
-
+const MIN_ROW_COUNT = 2;
 const ROTATIONS_DEG = [-1.2, 1, 0.8, -0.9, -0.6];
-const PLACEHOLDER_ITEM = { id: 'next' } as const;
 
 export function CardGrid({
   cards,
@@ -56,6 +55,10 @@ export function CardGrid({
     );
   }
 
+  const placeholders = Array.from(
+    { length: Math.max(1, MIN_ROW_COUNT * columnCount - cards.length) },
+    (_, index) => ({ id: `placeholder-${index}` }),
+  );
   const placeholder = (
     <View aria-hidden style={[styles.placeholder, { width: cardWidth, height: cardHeight }]}>
       <AppText variant="wordmark" color={colors.surfaceMutedEdge}>
@@ -68,14 +71,15 @@ export function CardGrid({
     <FlatList
       // FlatList cannot change its column count while it is mounted.
       key={columnCount}
-      data={[...cards, PLACEHOLDER_ITEM]}
+      data={[...cards, ...placeholders]}
       numColumns={columnCount}
       initialNumToRender={4}
       windowSize={5}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) =>
-        'rewardCardId' in item ? renderCard(item, index) : placeholder
-      }
+      renderItem={({ index }) => {
+        const card = cards[index];
+        return card ? renderCard(card, index) : placeholder;
+      }}
       columnWrapperStyle={styles.row}
       contentContainerStyle={{
         paddingHorizontal,

@@ -28,7 +28,7 @@ export function getArrivalLayout({ width, height, insets, isTablet }: Layout): A
       picture: { left: left + (contentWidth * 0.5 - size) / 2, top: (height - size) / 2, size },
       cardColumn: { left: left + contentWidth - columnWidth, width: columnWidth, bottom },
       scale: Math.min(columnWidth / 370, (cardBottom - spacing.xxl) / FACE_DOWN_CARD_HEIGHT),
-      revealedCardHeight: Math.min(cardBottom - insets.top - spacing.m, columnWidth * 0.85),
+      revealedCardHeight: Math.min(cardBottom - insets.top - spacing.m, columnWidth * 0.68),
     };
   }
 
@@ -39,7 +39,7 @@ export function getArrivalLayout({ width, height, insets, isTablet }: Layout): A
     picture: { left: (width - size) / 2, top, size },
     cardColumn: { left: 0, width, bottom },
     scale,
-    // On a small phone the card may overlap the picture's lowest part.
-    revealedCardHeight: Math.min(320 * scale, cardBottom - top - size * 0.84),
+    // Any larger, and the card would cover the characters' faces or the picture.
+    revealedCardHeight: Math.min(268 * scale, cardBottom - top - size * 0.93),
   };
 }

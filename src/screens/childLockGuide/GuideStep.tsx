@@ -29,7 +29,7 @@ export function GuideStep({ number, style }: GuideStepProps): ReactElement {
   const { t } = useTranslation('settings');
   const { platform } = useServices().system;
   return (
-    <RaisedSurface style={style} faceStyle={styles.face}>
+    <RaisedSurface isStretched style={style} faceStyle={styles.face}>
       <View style={styles.instruction}>
         <View style={styles.number}>
           <AppText variant="section" fixedSize={20} aria-label={t('lock.step', { number })}>
@@ -45,7 +45,7 @@ export function GuideStep({ number, style }: GuideStepProps): ReactElement {
 
 const styles = StyleSheet.create({
   face: { justifyContent: 'space-between', gap: spacing.s, padding: spacing.l },
-  instruction: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  instruction: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.m },
   number: {
     width: 36,
     height: 36,

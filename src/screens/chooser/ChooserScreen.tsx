@@ -26,7 +26,7 @@ export function ChooserScreen({ navigation, route }: ScreenProps<'Chooser'>): Re
       footer={<Button icon="check" label={t('chooser.done')} onPress={navigation.goBack} />}
     >
       <View style={isTablet && styles.centered}>
-        {kind === 'puzzle' && <PuzzlePicker size="large" columnCount={isWide ? 4 : 2} />}
+        {kind === 'puzzle' && <PuzzlePicker size="large" columnCount={isWide ? 5 : 2} />}
         {kind === 'background' && <BackgroundPicker size="large" columnCount={isWide ? 6 : 3} />}
         {kind === 'voice' && <VoicePicker size="large" columnCount={isTallPhone ? 2 : 3} />}
       </View>

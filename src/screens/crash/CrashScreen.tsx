@@ -25,7 +25,11 @@ export function CrashScreen({
           title={t('crash.title')}
           message={cause === 'storage' ? t('crash.storageMessage') : t('crash.message')}
         />
-        <Button icon="play" label={t('crash.action')} onPress={onRetry} />
+        <Button
+          icon="play"
+          label={cause === 'storage' ? t('common.tryAgain') : t('crash.action')}
+          onPress={onRetry}
+        />
       </ScrollView>
     </View>
   );

@@ -9,6 +9,7 @@ import { Columns } from '../../components/Columns';
 import { ErrorText } from '../../components/ErrorText';
 import { Panel } from '../../components/Panel';
 import { ParentScreen } from '../../components/ParentScreen';
+import { Picture } from '../../components/Picture';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBackButton } from '../../components/useBackButton';
 import { useIdleTimeout } from '../../components/useIdleTimeout';
@@ -21,10 +22,12 @@ import { useParentGate } from './useParentGate';
 /** Covers its parent view, and grants the parent pass for a correct answer. */
 export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { isShort, isNarrow, height } = useLayout();
+  const { isShort, isNarrow, isLargeText, height } = useLayout();
   const { challenge, remainingTryCount, lockoutSec, submitAnswer } = useParentGate();
   const [digits, setDigits] = useState('');
   const isLocked = lockoutSec > 0;
+  // On a small phone, a prompt in large text would push the keypad's last row out of view.
+  const hasPrompt = !(isNarrow && isLargeText);
   // No timeout without a trip: cancelling would discard the covered screen's input.
   const reportActivity = useIdleTimeout(onCancel, useTrip() !== null && !isLocked);
   useBackButton(onCancel);
@@ -59,9 +62,11 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
           {remainingTryCount ? (
             <ErrorText message={t('gate.wrong', { count: remainingTryCount })} />
           ) : (
-            <AppText color={colors.textSecondary} align="center">
-              {t('gate.prompt')}
-            </AppText>
+            hasPrompt && (
+              <AppText color={colors.textSecondary} align="center">
+                {t('gate.prompt')}
+              </AppText>
+            )
           )}
           <AppText
             testID="gate-sum"
@@ -98,12 +103,22 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
     <View style={StyleSheet.absoluteFill}>
       <ParentScreen
         title={t('gate.title')}
-        hero={height < 600 ? undefined : [owl]}
+        hero={height < 600 && !isLocked ? undefined : [owl]}
         isFullWidth={isShort}
         onClose={onCancel}
       >
         {isShort ? (
-          <Columns first={question} second={keypad} />
+          <Columns
+            first={
+              <>
+                {!isLargeText && (
+                  <Picture source={owl.source} width={136} height={110} style={styles.sideOwl} />
+                )}
+                {question}
+              </>
+            }
+            second={keypad}
+          />
         ) : (
           <>
             {question}
@@ -117,5 +132,7 @@ export function ParentGate({ onCancel }: { onCancel: () => void }): ReactElement
 
 const styles = StyleSheet.create({
   panel: { minHeight: 152, justifyContent: 'center', gap: spacing.s },
+  // Its wings rest on the panel below it.
+  sideOwl: { zIndex: 1, alignSelf: 'center', marginBottom: -spacing.xl },
   tallPanel: { minHeight: 204, gap: spacing.m, paddingTop: spacing.xl },
 });

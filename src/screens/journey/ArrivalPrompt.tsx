@@ -2,29 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { sizes } from '../../theme';
-import type { Frame } from './journeyLayout';
+import { spacing } from '../../theme';
+import type { JourneyLayout } from './journeyLayout';
 
-/** A button on the board's lower edge, shown for a probable but unconfirmed arrival. */
-export function ArrivalPrompt({
-  board,
-  onPress,
-}: {
-  board: Frame;
+interface ArrivalPromptProps {
+  layout: JourneyLayout;
   onPress: () => void;
-}): ReactElement {
+}
+
+/** A button for a probable but unconfirmed arrival. It covers neither a piece nor the car. */
+export function ArrivalPrompt({ layout, onPress }: ArrivalPromptProps): ReactElement {
   const { t } = useTranslation();
+  const { header, board } = layout;
+  const isBesideBoard = header.left >= board.left + board.width;
+  const frameAbove = isBesideBoard ? header : board;
+  const top = frameAbove.top + frameAbove.height + (isBesideBoard ? spacing.xs : -spacing.m);
+
   return (
-    <View
-      style={[
-        styles.prompt,
-        {
-          left: board.left,
-          width: board.width,
-          top: board.top + board.height - sizes.parentTarget * 0.75,
-        },
-      ]}
-    >
+    <View style={[styles.prompt, { top, left: frameAbove.left, width: frameAbove.width }]}>
       <Button
         variant="plain"
         icon="flag-checkered"

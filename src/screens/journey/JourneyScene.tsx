@@ -43,7 +43,7 @@ export function JourneyScene({
         nextPieceFraction={trip.nextPieceFraction}
       />
       {isPaused ? <Picnic layout={layout} /> : <Track trip={trip} layout={layout} />}
-      {trip.isArrivalPromptVisible && <ArrivalPrompt board={layout.board} onPress={onOpenMenu} />}
+      {trip.isArrivalPromptVisible && <ArrivalPrompt layout={layout} onPress={onOpenMenu} />}
       <Animated.View style={[StyleSheet.absoluteFill, styles.night, { opacity: nightOpacity }]} />
     </>
   );

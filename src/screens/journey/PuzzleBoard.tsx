@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import flag from '../../../assets/images/scenery/flag.webp';
+import flag from '../../../assets/images/scenery/board-flag.webp';
 import { Picture } from '../../components/Picture';
 import { getPictureSize, PictureFrame } from '../../components/PictureFrame';
 import { useSelectedPuzzle } from '../../components/useSelection';

@@ -34,6 +34,7 @@ export const Scenery = memo(function Scenery({ background, hasRoad }: SceneryPro
           source={isScene ? background.landscape : plainLandscape}
           width={landscapeWidth}
           height={landscapeWidth / LANDSCAPE_ASPECT_RATIO}
+          resizeMode="cover"
           style={[styles.landscape, { left: landscapeLeft }]}
         />
       </View>

@@ -56,7 +56,8 @@ function getPortraitLayout({ width, height, insets, isTablet }: Layout): Journey
       height: boardSize,
     },
     track: { left: margin, top: roadTop, width: width - 2 * margin, height: ROAD_HEIGHT * scale },
-    landscapeHeight: LANDSCAPE_HEIGHT * scale,
+    // The board must not hide the mountains.
+    landscapeHeight: Math.min(LANDSCAPE_HEIGHT * scale, roadTop - boardTop - boardSize),
     scale,
   };
 }
@@ -84,7 +85,7 @@ function getLandscapeLayout({ width, height, insets, isTablet }: Layout): Journe
     },
     board: { left, top: (top + boardBottom - boardSize) / 2, width: boardSize, height: boardSize },
     track: { left: paneLeft, top: roadTop, width: paneWidth, height: ROAD_HEIGHT * scale },
-    landscapeHeight: LANDSCAPE_HEIGHT * (isTablet ? 1.25 : 0.9) * scale,
+    landscapeHeight: LANDSCAPE_HEIGHT * (isTablet ? 1 : 0.9) * scale,
     scale,
   };
 }

@@ -21,7 +21,7 @@ export function MenuHeader({
   onClose: () => void;
 }): ReactElement {
   const { t, i18n } = useTranslation();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const place = useStoredData().places.find(({ id }) => id === trip.placeId);
   const progress = { revealed: trip.stepsRevealed, total: PIECE_COUNT };
   const duration = formatDuration(i18n, trip.displayedMinutes * 60);
@@ -30,6 +30,7 @@ export function MenuHeader({
   return (
     <View style={styles.header}>
       {!isLargeText &&
+        !isNarrow &&
         (place ? <IconBadge {...getPlaceBadge(place)} /> : <IconBadge icon="timer" tint="blue" />)}
       <View style={styles.text}>
         <AppText variant="placeName" role="heading" numberOfLines={1}>

@@ -8,6 +8,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListPanel } from '../../components/ListPanel';
 import { ListRow } from '../../components/ListRow';
 import { ToggleRow } from '../../components/ToggleRow';
+import { useLayout } from '../../components/useLayout';
 import { useResetNavigation } from '../../components/useResetNavigation';
 import { useStoreWriter } from '../../components/useStoreWriter';
 import type { TripView } from '../../trip/tripTypes';
@@ -28,6 +29,7 @@ export function ParentMenu({
   const { tripController } = useRuntime();
   const { preferences } = useStoredData();
   const { updatePreferences } = useStoreWriter();
+  const { isWide } = useLayout();
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
   function createClosingHandler(action: () => void): () => void {
@@ -39,27 +41,30 @@ export function ParentMenu({
 
   const confirmArrival = createClosingHandler(tripController.confirmArrival);
 
+  const switches = (
+    <ListPanel>
+      <ToggleRow
+        icon="speaker-high"
+        tint="green"
+        title={t('menu.voice')}
+        isOn={preferences.voiceOn}
+        onChange={(voiceOn) => updatePreferences({ voiceOn })}
+      />
+      <ToggleRow
+        icon="moon"
+        tint="violet"
+        title={t('menu.nightMode')}
+        detail={t('menu.nightModeDetail')}
+        isOn={trip.isNightMode}
+        onChange={tripController.setNightMode}
+      />
+    </ListPanel>
+  );
   const primaryControls = (
     <>
       <Button icon="flag-checkered" label={t('menu.arrived')} onPress={confirmArrival} />
       {trip.mode === 'timer' && <TimerExtensions remainingMinutes={trip.displayedMinutes} />}
-      <ListPanel>
-        <ToggleRow
-          icon="speaker-high"
-          tint="green"
-          title={t('menu.voice')}
-          isOn={preferences.voiceOn}
-          onChange={(voiceOn) => updatePreferences({ voiceOn })}
-        />
-        <ToggleRow
-          icon="moon"
-          tint="violet"
-          title={t('menu.nightMode')}
-          detail={t('menu.nightModeDetail')}
-          isOn={trip.isNightMode}
-          onChange={tripController.setNightMode}
-        />
-      </ListPanel>
+      {isWide && switches}
     </>
   );
   const secondaryControls = (
@@ -109,7 +114,15 @@ export function ParentMenu({
 
   return (
     <Sheet header={<MenuHeader trip={trip} onClose={onClose} />} onDismiss={onClose}>
-      <Columns first={primaryControls} second={secondaryControls} />
+      <Columns
+        first={primaryControls}
+        second={
+          <>
+            {secondaryControls}
+            {!isWide && switches}
+          </>
+        }
+      />
       {isConfirmingEnd && (
         <ConfirmDialog
           illustration="endTrip"

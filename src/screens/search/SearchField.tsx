@@ -22,7 +22,7 @@ export function SearchField({
   onChangeText,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   // A line height misplaces the text of a single-line input on iOS.
   const { fontFamily, fontSize } = useFontStyle('rowTitle');
   return (
@@ -40,7 +40,7 @@ export function SearchField({
         aria-label={t('search.fieldLabel')}
         value={text}
         onChangeText={onChangeText}
-        placeholder={isLargeText ? t('search.fieldLabel') : t('search.placeholder')}
+        placeholder={isLargeText || isNarrow ? t('search.fieldLabel') : t('search.placeholder')}
         placeholderTextColor={colors.textSecondary}
 
         maxLength={MAX_QUERY_LENGTH}

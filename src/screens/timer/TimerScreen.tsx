@@ -4,21 +4,20 @@ import timerFriends from '../../../assets/images/characters/timer-friends.webp';
 import { useRuntime, useStoredData } from '../../appContext';
 import { AppText } from '../../components/AppText';
 import { ChildLockReminder } from '../../components/ChildLockReminder';
-import { SelectionTiles } from '../../components/SelectionTiles';
 import { Columns } from '../../components/Columns';
 import { DashedRule } from '../../components/DashedRule';
-import { ErrorText } from '../../components/ErrorText';
-import { Panel } from '../../components/Panel';
 
+import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
+import { SelectionTiles } from '../../components/SelectionTiles';
 import { TripSetupScreen } from '../../components/TripSetupScreen';
 import { TripSummary } from '../../components/TripSummary';
 import { parseTimerMinutes } from '../../domain/timerDuration';
 import { MAX_TIMER_MIN, MIN_TIMER_MIN } from '../../domain/trip/limits';
 import type { ScreenProps } from '../../routes';
 import { colors } from '../../theme';
-import { MinuteStepper } from './MinuteStepper';
 import { DurationPresets } from './DurationPresets';
+import { MinuteStepper } from './MinuteStepper';
 
 const HERO = [{ source: timerFriends, width: 240, height: 120, bottomOverflow: 2 }];
 const LIMITS = { min: MIN_TIMER_MIN, max: MAX_TIMER_MIN };
@@ -51,12 +50,16 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
       <Columns
         header={
           <Panel>
-            <MinuteStepper text={text} onChangeText={setText} />
-            <DashedRule />
-            {minutes === null ? (
-              <ErrorText message={t('timer.rangeError', LIMITS)} />
-            ) : (
-              <TripSummary durationSec={minutes * 60} />
+            <MinuteStepper
+              text={text}
+              errorMessage={minutes === null ? t('timer.rangeError', LIMITS) : null}
+              onChangeText={setText}
+            />
+            {minutes !== null && (
+              <>
+                <DashedRule />
+                <TripSummary durationSec={minutes * 60} />
+              </>
             )}
           </Panel>
         }

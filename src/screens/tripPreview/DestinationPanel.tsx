@@ -24,7 +24,7 @@ interface DestinationPanelProps {
 export function DestinationPanel({ place, plan, onChange }: DestinationPanelProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { preferences } = useStoredData();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const { name, area } = splitLabel(place.label);
   const distance =
     plan.status === 'ready' && formatDistance(i18n, plan.estimate.distanceM, preferences.unit);
@@ -33,7 +33,7 @@ export function DestinationPanel({ place, plan, onChange }: DestinationPanelProp
   return (
     <Panel>
       <View style={!isLargeText && styles.heading}>
-        {!isLargeText && <IconBadge {...getPlaceBadge(place)} />}
+        {!isLargeText && !isNarrow && <IconBadge {...getPlaceBadge(place)} />}
         <View style={!isLargeText && styles.names}>
           <AppText variant="placeName" numberOfLines={3}>
             {name}

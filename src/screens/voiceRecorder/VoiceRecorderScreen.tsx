@@ -26,7 +26,7 @@ function findEmptySlot(voiceSet: CustomVoiceSet | null): VoiceSlot | undefined {
 export function VoiceRecorderScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'app']);
   const { system } = useServices();
-  const { isShort } = useLayout();
+  const { isShort, isWide } = useLayout();
   const { store, soundController } = useRuntime();
   const { customVoiceSet } = useStoredData();
   const controller = useRecordingController();
@@ -35,6 +35,9 @@ export function VoiceRecorderScreen(): ReactElement {
   const reportFailure = useFailureReporter();
   const [openSlot, setOpenSlot] = useState(() => findEmptySlot(customVoiceSet));
   const isBusy = ['starting', 'recording', 'saving'].includes(state.status);
+
+  // The open slot is as tall as the other three, so on a wide screen it has a column to itself.
+  const firstSlots = isWide && openSlot ? [openSlot] : VOICE_SLOTS.slice(0, 2);
 
   function changeOpenSlot(slot: VoiceSlot | undefined): void {
     controller.clearError();
@@ -93,8 +96,8 @@ export function VoiceRecorderScreen(): ReactElement {
         </Panel>
       )}
       <Columns
-        first={VOICE_SLOTS.slice(0, 2).map(renderSlot)}
-        second={VOICE_SLOTS.slice(2).map(renderSlot)}
+        first={firstSlots.map(renderSlot)}
+        second={VOICE_SLOTS.filter((slot) => !firstSlots.includes(slot)).map(renderSlot)}
       />
       <AppText variant="small" color={colors.textSecondary} align="center">
         {t('recorder.privacy')}
@@ -113,5 +116,5 @@ export function VoiceRecorderScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  intro: { paddingVertical: spacing.m },
+  intro: { paddingVertical: spacing.m, backgroundColor: colors.advice },
 });

@@ -2,6 +2,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { MAX_PHOTO_COUNT } from '../../../src/domain/photo';
 import { pickPhotoFile, savePhoto } from '../../../test/browser/settingsSteps';
+import type { AppDriver } from '../../../test/browser/appDriver';
 import { seedPhotos } from '../../../test/seedData';
 import type { Scenario } from '../scenario';
 import { createScenario, openSettings, pressText, waitForText, type Step } from './stepLists';
@@ -19,6 +20,14 @@ const pickCorruptFile: Step = (app) => pickPhotoFile(app, Buffer.from('not an im
 const OPEN_CROP_STEPS = [openSettings, pickPhoto(1400, 1000), waitForText('crop.save')];
 const IMPORT_PHOTO_STEPS = [...OPEN_CROP_STEPS, savePhoto];
 
+/** Seeded photos have no files, so a picture from the page stands in for all of them. */
+function showSeededPhotos({ page }: AppDriver): Promise<void> {
+  return page.evaluate(() => {
+    const uri = [...document.images].at(-1)?.src ?? '';
+    window.simulator.services.mediaFiles.getUri = () => uri;
+  });
+}
+
 export const photoScenarios: Scenario[] = [
   createScenario('settings-photo', IMPORT_PHOTO_STEPS),
   createScenario('settings-deletePhoto', [...IMPORT_PHOTO_STEPS, pressText('photos.delete')]),
@@ -32,7 +41,7 @@ export const photoScenarios: Scenario[] = [
     pickCorruptFile,
     waitForText('photos.problems.unreadable.title'),
   ]),
-  createScenario('settings-photoLimit', [openSettings, pressText('photos.add')], {
+  createScenario('settings-photoLimit', [showSeededPhotos, openSettings, pressText('photos.add')], {
     seed: (context) => seedPhotos(context, MAX_PHOTO_COUNT),
   }),
 

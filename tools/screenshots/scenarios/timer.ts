@@ -9,7 +9,14 @@ async function enterMinutes(app: AppDriver, text: string): Promise<void> {
 
 export const timerScenarios: Scenario[] = [
   { name: 'timer-default', isParentScreen: true, reachState: openTimer },
-  { name: 'timer-600Minutes', isParentScreen: true, reachState: (app) => enterMinutes(app, '600') },
+  {
+    name: 'timer-600Minutes',
+    isParentScreen: true,
+    async reachState(app) {
+      await enterMinutes(app, '600');
+      await app.getControl(app.t('timer.fieldLabel'), 'textbox').blur();
+    },
+  },
   {
     name: 'timer-outOfRangeKeyboard',
     isParentScreen: true,
