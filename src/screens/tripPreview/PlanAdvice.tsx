@@ -4,6 +4,7 @@ import { useServices } from '../../appContext';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { StateMessage } from '../../components/StateMessage';
+import { useLayout } from '../../components/useLayout';
 import { MIN_PUZZLE_ETA_SEC } from '../../domain/trip/limits';
 import type { PreviewPlan } from './useTripPlan';
 
@@ -17,6 +18,8 @@ interface PlanAdviceProps {
 export function PlanAdvice({ plan, isApproximate, onRetry }: PlanAdviceProps): ReactElement | null {
   const { t } = useTranslation();
   const { system } = useServices();
+  const { isNarrow } = useLayout();
+  const tooCloseText = { title: t('preview.tooCloseTitle'), message: t('preview.tooCloseMessage') };
 
   switch (plan.status) {
     case 'locating':
@@ -63,13 +66,13 @@ export function PlanAdvice({ plan, isApproximate, onRetry }: PlanAdviceProps): R
     case 'ready':
       return (
         <>
-          {plan.estimate.etaSec < MIN_PUZZLE_ETA_SEC && (
-            <StateMessage
-              illustration="tooClose"
-              title={t('preview.tooCloseTitle')}
-              message={t('preview.tooCloseMessage')}
-            />
-          )}
+          {plan.estimate.etaSec < MIN_PUZZLE_ETA_SEC &&
+            // On a small phone the picture would push the warning behind the Start button.
+            (isNarrow ? (
+              <Callout icon="warning-circle" tint="yellow" {...tooCloseText} />
+            ) : (
+              <StateMessage illustration="tooClose" {...tooCloseText} />
+            ))}
           {plan.estimate.isRough && (
             <Callout
               icon="warning-circle"
