@@ -37,6 +37,8 @@ export function Button({
   const { face, edge, text } = VARIANTS[disabled ? 'disabled' : variant];
   const isPrimary = variant === 'primary';
   const primaryTextVariant = isNarrow ? 'section' : 'title';
+  // A child finds a primary button by its icon, so that one stays at any text size.
+  const hasRoomForIcon = isPrimary || !isLargeText;
   const minHeight = isPrimary ? sizes.primaryButton : sizes.parentTarget;
 
   return (
@@ -52,7 +54,7 @@ export function Button({
       style={style}
     >
       {isPrimary && <Highlight />}
-      {icon && !isLargeText && <Icon name={icon} color={text} size={isPrimary ? 26 : 20} />}
+      {icon && hasRoomForIcon && <Icon name={icon} color={text} size={isPrimary ? 26 : 20} />}
       <AppText variant={isPrimary ? primaryTextVariant : 'rowTitle'} color={text} align="center">
         {label}
       </AppText>
