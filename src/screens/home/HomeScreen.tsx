@@ -26,7 +26,7 @@ export function HomeScreen(): ReactElement {
 
 function PortraitHome(): ReactElement {
   const { width, height, insets, pageMargin, isNarrow, isTablet } = useLayout();
-  const topMargin = isNarrow || isTablet ? 52 : 36;
+  const topMargin = isNarrow || isTablet ? 52 : 44;
   const heroHeight = Math.min(width / HERO_ASPECT_RATIO + topMargin, (height - insets.top) * 0.55);
 
   return (

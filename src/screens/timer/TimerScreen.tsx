@@ -12,6 +12,7 @@ import { Section } from '../../components/Section';
 import { SelectionTiles } from '../../components/SelectionTiles';
 import { TripSetupScreen } from '../../components/TripSetupScreen';
 import { TripSummary } from '../../components/TripSummary';
+import { useLayout } from '../../components/useLayout';
 import { parseTimerMinutes } from '../../domain/timerDuration';
 import { MAX_TIMER_MIN, MIN_TIMER_MIN } from '../../domain/trip/limits';
 import type { ScreenProps } from '../../routes';
@@ -28,6 +29,7 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
   const { placeId, purpose } = route.params;
   const { tripController } = useRuntime();
   const place = useStoredData().places.find(({ id }) => id === placeId) ?? null;
+  const { isShort } = useLayout();
   const [text, setText] = useState(String(INITIAL_MINUTES));
   const minutes = parseTimerMinutes(text);
   const actions =
@@ -40,7 +42,8 @@ export function TimerScreen({ route }: ScreenProps<'Timer'>): ReactElement {
 
   return (
     <TripSetupScreen
-      title={t('timer.title')}
+      // In landscape the keyboard covers the field's error, so the title states the range.
+      title={isShort && minutes === null ? t('timer.range', LIMITS) : t('timer.title')}
       hero={HERO}
       isFullWidth
       purpose={purpose}
