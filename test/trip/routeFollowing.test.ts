@@ -172,46 +172,73 @@ describe('the time from the stored route', () => {
   test('grows for a car that has been slower than the route', async () => {
     const trip = await startFallbackTrip(ESTUARY_ROAD);
     await drive(trip, [5000, 0], [5000, 12_000]);
-    // 600 s of route took 1,200 s, and the 100 s prior is added to both.
-    expect(trip.getEtaSec()).toBeCloseTo((2400 * 1300) / 700, -2);
+    // 600 s of route took 1,200 s, and the 300 s prior is added to both.
+    expect(trip.getEtaSec()).toBeCloseTo((2400 * 1500) / 900, -2);
   });
 
   test('counts only a minute of a long stop as slowness', async () => {
     const trip = await startFallbackTrip(ESTUARY_ROAD);
     await trip.advanceTime(1800);
     await jumpTo(trip, [5000, 12_000]);
-    expect(trip.getEtaSec()).toBeCloseTo((2400 * 760) / 700, -1);
+    expect(trip.getEtaSec()).toBeCloseTo((2400 * 960) / 900, -1);
   });
 
   test('applies a briefly sampled pace only to the nearest part of the route', async () => {
     const trip = await startFallbackTrip(ESTUARY_ROAD);
     await trip.advanceTime(300);
     await jumpTo(trip, [5000, 2000]);
-    // 100 s of route counted as 160 s, which adds 30% to the next 600 s.
-    expect(trip.getEtaSec()).toBe(2900 + 180);
+    // 100 s of route counted as 160 s, which adds 15% to the next 600 s.
+    expect(trip.getEtaSec()).toBe(2900 + 90);
+  });
+});
+
+describe('near the stored route', () => {
+  test('the time includes the way back to it, also after two minutes', async () => {
+    const trip = await startFallbackTrip(ESTUARY_ROAD);
+    await jumpTo(trip, [4500, 0]);
+    await trip.advanceTime(300);
+    // 500 m at 15 km/h.
+    expect(trip.getEtaSec()).toBeCloseTo(3000 + 120, -1);
+  });
+
+  test('a later part of it does not shorten the countdown', async () => {
+    const trip = await startFallbackTrip(ESTUARY_ROAD);
+    await jumpTo(trip, [500, 2000]);
+    expect(trip.getEtaSec()).toBe(2998);
+  });
+
+  test('an hour at lunch beside a later part of it reveals no piece', async () => {
+    const trip = await startFallbackTrip(ESTUARY_ROAD);
+    await jumpTo(trip, [500, 2000]);
+    await trip.leaveApp(3600);
+    await trip.advanceTime(30);
+    expect(trip.getView().stepsRevealed).toBe(0);
   });
 });
 
 describe('off the stored route', () => {
-  test('the countdown runs for two minutes', async () => {
+  async function leaveRoute(): Promise<TripHarness> {
     const trip = await startFallbackTrip(ESTUARY_ROAD);
-    await trip.applyEvents(moveTo(4940));
-    await trip.advanceTime(120);
-    expect(trip.getEtaSec()).toBe(2880);
+    await jumpTo(trip, [4000, 0]);
+    return trip;
+  }
+
+  test('the countdown runs for two minutes', async () => {
+    const trip = await leaveRoute();
+    await trip.advanceTime(119);
+    expect(trip.getEtaSec()).toBe(2879);
   });
 
   test('the straight line takes over after two minutes', async () => {
-    const trip = await startFallbackTrip(ESTUARY_ROAD);
-    await trip.applyEvents(moveTo(4940));
-    await trip.advanceTime(121);
-    expect(trip.getEtaSec()).toBe(356);
+    const trip = await leaveRoute();
+    await trip.advanceTime(120);
+    expect(trip.getEtaSec()).toBe(288);
   });
 
   test('the route takes over again when the car returns to it', async () => {
-    const trip = await startFallbackTrip(ESTUARY_ROAD);
-    await trip.applyEvents(moveTo(4940));
+    const trip = await leaveRoute();
     await trip.advanceTime(130);
-    await trip.advanceSecond([moveTo(5000)]);
+    await jumpTo(trip, [5000, 0]);
     expect(trip.getEtaSec()).toBe(3000);
   });
 });

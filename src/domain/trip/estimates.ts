@@ -37,6 +37,12 @@ export function applyFallbackEstimate(trip: Trip): Trip {
   if (trip.routeEtaSec !== null) {
     return { ...applyRoadEstimate(trip, scaleByPace(trip, trip.routeEtaSec)), fallbackFix: fix };
   }
+  if (trip.nearRouteEtaSec !== null) {
+    // The nearest point may lie across a river, so it never takes the time below the countdown.
+    const countdownSec = getPriorCountdownMs(trip, fix) / 1000;
+    const etaSec = Math.max(scaleByPace(trip, trip.nearRouteEtaSec), countdownSec);
+    return { ...applyRoadEstimate(trip, etaSec), fallbackFix: fix };
+  }
   if (!isRouteLost(trip)) return trip;
   return {
     ...trip,

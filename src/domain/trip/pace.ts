@@ -10,7 +10,7 @@ const MIN_SAMPLE_RATIO = 0.4;
 /** A sample counts no more delay than this, since a picnic says nothing of the road ahead. */
 const MAX_SAMPLE_DELAY_SEC = 60;
 /** Driving at exactly the route's time is assumed for this long, so a few samples change little. */
-const PRIOR_SEC = 100;
+const PRIOR_SEC = 300;
 /** The pace applies this many times as far ahead as it was sampled: a town is not a motorway. */
 const MAX_EXTRAPOLATION_FACTOR = 6;
 

@@ -5,6 +5,10 @@ import { getElapsedMs, type ReceivedFix, type Trip } from './trip';
 
 /** Added to a fix's own accuracy: lanes, slip roads and errors in the map. */
 const ROUTE_CORRIDOR_M = 40;
+/** A parallel street, a service area or a car park is within this distance of the route. */
+const NEAR_ROUTE_RADIUS_M = 800;
+/** Over the straight distance back to the route, so it allows for turning and for side streets. */
+const REJOIN_SPEED_MPS = 15 / 3.6;
 const MAX_OFF_ROUTE_MS = 120_000;
 
 export function adoptRoute(trip: Trip, route: Route | null): Trip {
@@ -13,6 +17,7 @@ export function adoptRoute(trip: Trip, route: Route | null): Trip {
     route,
     routeOffsetM: 0,
     routeEtaSec: null,
+    nearRouteEtaSec: null,
     offRouteSinceMs: null,
     paceCheckpoint: null,
   };
@@ -22,23 +27,33 @@ export function adoptRoute(trip: Trip, route: Route | null): Trip {
 export function followRoute(trip: Trip, fix: ReceivedFix): Trip {
   if (!trip.route) return trip;
   const match = matchRoute(trip.route, fix, trip.routeOffsetM);
-  if (!match || match.distanceFromRouteM > ROUTE_CORRIDOR_M + (fix.accuracyM ?? 0)) {
+  if (match && match.distanceFromRouteM <= ROUTE_CORRIDOR_M + (fix.accuracyM ?? 0)) {
+    return trackPace({
+      ...trip,
+      routeOffsetM: getNextOffsetM(trip.routeOffsetM, match),
+      routeEtaSec: Math.max(0, Math.round(match.remainingSec)),
+      nearRouteEtaSec: null,
+      offRouteSinceMs: null,
+    });
+  }
+  if (match && match.distanceFromRouteM <= NEAR_ROUTE_RADIUS_M) {
     return {
       ...trip,
       routeEtaSec: null,
-      offRouteSinceMs: trip.offRouteSinceMs ?? fix.receivedAtMs,
+      nearRouteEtaSec: match.remainingSec + match.distanceFromRouteM / REJOIN_SPEED_MPS,
+      offRouteSinceMs: null,
     };
   }
-  return trackPace({
+  return {
     ...trip,
-    routeOffsetM: getNextOffsetM(trip.routeOffsetM, match),
-    routeEtaSec: Math.max(0, Math.round(match.remainingSec)),
-    offRouteSinceMs: null,
-  });
+    routeEtaSec: null,
+    nearRouteEtaSec: null,
+    offRouteSinceMs: trip.offRouteSinceMs ?? fix.receivedAtMs,
+  };
 }
 
 export function needsRouteShape(trip: Trip): boolean {
-  return trip.route === null || trip.offRouteSinceMs !== null;
+  return trip.route === null || trip.nearRouteEtaSec !== null || trip.offRouteSinceMs !== null;
 }
 
 /** True without a route, or once the car has been off it for too long to expect a return. */

@@ -74,8 +74,11 @@ export interface Tracking {
   beforeAbsence: { position: Coordinates; pieceEtaMs: number } | null;
   /** The fix that gave the last fallback estimate. */
   fallbackFix: ReceivedFix | null;
-  /** The time from `fix` to the end of the route. Null off the route. */
+  /** The time from `fix` to the end of the route. Null unless `fix` is on the route. */
   routeEtaSec: number | null;
+  /** The same, with the way back to the route. Null unless `fix` is near the route but not on it. */
+  nearRouteEtaSec: number | null;
+  /** Null while the car is on the route or near it. */
   offRouteSinceMs: number | null;
   /** Where on the route the current sample of the car's pace began. */
   paceCheckpoint: { passedAtMs: number; routeEtaSec: number } | null;
@@ -109,6 +112,7 @@ export const INITIAL_TRACKING: Tracking = {
   beforeAbsence: null,
   fallbackFix: null,
   routeEtaSec: null,
+  nearRouteEtaSec: null,
   offRouteSinceMs: null,
   paceCheckpoint: null,
   paceTotals: { routeSec: 0, actualSec: 0 },
