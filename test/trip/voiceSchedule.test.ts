@@ -69,10 +69,10 @@ test('"almost there" is not repeated after a restart', async () => {
 
 test('a listener sees the view that its notification is about', async () => {
   const trip = await startTimerTrip(10);
-  const seenStepCounts = new Set<number>();
+  const visitedStepCounts = new Set<number>();
   trip
     .getController()
-    .subscribeToNotifications(() => seenStepCounts.add(trip.getView().stepsRevealed));
+    .subscribeToNotifications(() => visitedStepCounts.add(trip.getView().stepsRevealed));
   await trip.advanceTime(60);
-  expect([...seenStepCounts]).toEqual([1]);
+  expect([...visitedStepCounts]).toEqual([1]);
 });
