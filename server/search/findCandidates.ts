@@ -1,6 +1,6 @@
 import type { Coordinates } from '@child-travel-time/contract/coordinates';
 import type { Pool } from 'pg';
-import { buildCandidateSql, PARAMETER_NAMES } from './candidateSql';
+import { buildCandidateStatement } from './candidateSql';
 import { findCategoryOnlyToken, type Query } from './parseQuery';
 import type { Candidate } from './place';
 import {
@@ -22,26 +22,20 @@ export async function findCandidates(
   wordIndexes: number[],
   focus: Coordinates | undefined,
 ): Promise<Candidate[]> {
-  const textQueries = buildTextQueries(query, wordIndexes);
   const category = findCategoryOnlyToken(query)?.phrase.category;
-  // An undefined tsquery becomes NULL, which matches nothing.
-  const parameters = {
-    lat: focus?.lat,
-    lon: focus?.lon,
-    houseNumbers: query.tokens
-      .filter((token) => token.type === 'houseNumber')
-      .map(({ key }) => key),
+  const statement = buildCandidateStatement({
+    focus,
     areas: focus
       ? CELL_SIZES_DEGREES.map((size) => matchAnyTerm(getSurroundingCellTerms(focus, size)))
       : [],
-    namePair: buildNamePairQuery(query, wordIndexes),
+    textQueries: buildTextQueries(query, wordIndexes),
     exactName: matchAnyTerm([getExactNameTerm(query.words)]),
+    namePair: buildNamePairQuery(query, wordIndexes),
     category: category && matchAnyTerm([getCategoryTerm(category)]),
-  };
-  const { rows } = await pool.query<Candidate>({
-    name: `find-candidates-${textQueries.length}`,
-    text: buildCandidateSql(textQueries.length),
-    values: [...PARAMETER_NAMES.map((name) => parameters[name]), ...textQueries],
+    houseNumberKeys: query.tokens
+      .filter((token) => token.type === 'houseNumber')
+      .map(({ key }) => key),
   });
+  const { rows } = await pool.query<Candidate>(statement);
   return rows;
 }
