@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latitudeSchema, longitudeSchema } from './coordinates';
+import { latitudeSchema, longitudeSchema, type Coordinates } from './coordinates';
 
 export const SEARCH_PATH = '/places/search';
 export const MIN_QUERY_LENGTH = 2;
@@ -30,6 +30,13 @@ export const searchRequestSchema = z
       (query['focus.point.lat'] === undefined) === (query['focus.point.lon'] === undefined),
     'focus.point.lat and focus.point.lon must be given together',
   );
+
+/** The query parameters for `focus`, of which there are none without one. */
+export function createFocusParameters(focus?: Coordinates | null): Record<string, string> {
+  return focus
+    ? { 'focus.point.lat': String(focus.lat), 'focus.point.lon': String(focus.lon) }
+    : {};
+}
 
 const featureSchema = z.object({
   type: z.literal('Feature'),

@@ -4,12 +4,12 @@ import { startDatabaseProxy } from './testing/databaseProxy';
 import { createSharedTestApp } from './testing/sharedTestApp';
 import { createTestApp, EXAMPLETOWN, MUELLERDORF } from './testing/testApp';
 
-const shared = createSharedTestApp();
+const sharedApp = createSharedTestApp();
 
 async function createAppWithStoppedDatabase(context: TestContext) {
-  const proxy = await startDatabaseProxy(shared.installation);
+  const proxy = await startDatabaseProxy(sharedApp.installation);
   const server = await createTestApp({
-    ...shared.installation.environment,
+    ...sharedApp.installation.environment,
     DATABASE_URL: proxy.databaseUrl,
   });
   context.after(() => server.app.close().finally(proxy.stop));
@@ -18,7 +18,7 @@ async function createAppWithStoppedDatabase(context: TestContext) {
 }
 
 test('/health answers 200 while the database is up', async () => {
-  assert.equal((await shared.app.inject('/health')).statusCode, 200);
+  assert.equal((await sharedApp.app.inject('/health')).statusCode, 200);
 });
 
 test('/health answers 503 while the database is down', async (context) => {

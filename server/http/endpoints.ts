@@ -17,7 +17,7 @@ import type { Engines } from '../engineTypes';
 import { createApiKeyCheck } from './apiKeys';
 import { API_KEY_SECURITY, ERROR_RESPONSES } from './openApi';
 
-function reportFailureOf(engineName: string): (error: unknown) => never {
+function createFailureHandler(engineName: string): (error: unknown) => never {
   return (error) => {
     throw error instanceof ApiError
       ? error
@@ -47,7 +47,7 @@ export function registerEndpoints(
     handler: ({ query }) => {
       const { text, size, 'focus.point.lat': lat, 'focus.point.lon': lon } = query;
       const focus = lat === undefined || lon === undefined ? undefined : { lat, lon };
-      return searchEngine.search({ text, focus, size }).catch(reportFailureOf('search'));
+      return searchEngine.search({ text, focus, size }).catch(createFailureHandler('search'));
     },
   });
 
@@ -66,7 +66,7 @@ export function registerEndpoints(
         ...ERROR_RESPONSES,
       },
     },
-    handler: ({ body }) => routingEngine.route(body).catch(reportFailureOf('routing')),
+    handler: ({ body }) => routingEngine.route(body).catch(createFailureHandler('routing')),
   });
 
   typedApp.route({
@@ -82,8 +82,8 @@ export function registerEndpoints(
     },
     handler: async () => {
       await Promise.all([
-        searchEngine.checkHealth().catch(reportFailureOf('search')),
-        routingEngine.checkHealth().catch(reportFailureOf('routing')),
+        searchEngine.checkHealth().catch(createFailureHandler('search')),
+        routingEngine.checkHealth().catch(createFailureHandler('routing')),
       ]);
       return { status: 'ok' as const };
     },

@@ -37,10 +37,10 @@ async function captureLog(
   return log;
 }
 
-const search = { url: `/places/search?${QUERY}` };
+const SEARCH = { url: `/places/search?${QUERY}` };
 
 test('logs no private values for a successful search', async () => {
-  const log = await captureLog([search], {}, async () => ({
+  const log = await captureLog([SEARCH], {}, async () => ({
     type: 'FeatureCollection',
     features: [],
   }));
@@ -49,17 +49,17 @@ test('logs no private values for a successful search', async () => {
 });
 
 for (const [description, requests, expectedStatus, environment] of [
-  ['an invalid search', [{ url: `${search.url}&size=Grandma` }], 400],
+  ['an invalid search', [{ url: `${SEARCH.url}&size=Grandma` }], 400],
   [
     'malformed JSON',
     [{ ...ROUTE, headers: { 'content-type': 'application/json' }, payload: '{45.1234' }],
     400,
   ],
-  ['a missing API key', [search], 401, { API_KEYS: 'key' }],
+  ['a missing API key', [SEARCH], 401, { API_KEYS: 'key' }],
   ['an unknown path', [{ url: `/Grandma?${QUERY}` }], 404],
   ['a large body', [{ ...ROUTE, payload: { text: 'Grandma'.repeat(1000) } }], 413],
-  ['a rate-limited search', [search, search], 429, { RATE_LIMIT_PER_MINUTE: '1' }],
-  ['a failed search', [search], 503],
+  ['a rate-limited search', [SEARCH, SEARCH], 429, { RATE_LIMIT_PER_MINUTE: '1' }],
+  ['a failed search', [SEARCH], 503],
   ['a failed route', [{ ...ROUTE, payload: { locations: [POINT, POINT], costing: 'auto' } }], 503],
 ] as [string, InjectOptions[], number, object?][]) {
   test(`logs no private values for ${description}`, async () => {
@@ -75,7 +75,7 @@ test('logs no private values for a malformed path', async () => {
 
 test('logs no private values for a search that fails after its timeout', async (context) => {
   context.mock.timers.enable({ apis: ['setTimeout'] });
-  const log = await captureLog([search], {}, (request) => {
+  const log = await captureLog([SEARCH], {}, (request) => {
     context.mock.timers.tick(ENGINE_TIMEOUT_MS);
     return throwQuotingError(request);
   });
@@ -84,5 +84,5 @@ test('logs no private values for a search that fails after its timeout', async (
 });
 
 test('logs the code and the stack frames of an engine failure', async () => {
-  assert.match(await captureLog([search]), /"code":"22P02".*at .*throwQuotingError/);
+  assert.match(await captureLog([SEARCH]), /"code":"22P02".*at .*throwQuotingError/);
 });

@@ -42,7 +42,7 @@ export interface Location {
 }
 
 export interface Gazetteer {
-  locate(point: Coordinates, tags: Tags): Location;
+  getLocation(point: Coordinates, tags: Tags): Location;
   /** Whether a settlement of the same name lies in `boundary`. */
   hasSettlement(boundary: Boundary): boolean;
 }
@@ -94,7 +94,7 @@ export function createGazetteer(boundaries: Boundary[], settlements: Settlement[
   }
   const settlementsWithBoundary = new Set(boundaries.flatMap(findOwnSettlements));
 
-  function locate(point: Coordinates, tags: Tags): Location {
+  function getLocation(point: Coordinates, tags: Tags): Location {
     const areas = findBoundaries(point)
       .filter(({ polygon }) => polygon.contains(point))
       .sort((first, second) => second.level - first.level);
@@ -146,5 +146,5 @@ export function createGazetteer(boundaries: Boundary[], settlements: Settlement[
     };
   }
 
-  return { locate, hasSettlement: (boundary) => findOwnSettlements(boundary).length > 0 };
+  return { getLocation, hasSettlement: (boundary) => findOwnSettlements(boundary).length > 0 };
 }

@@ -89,7 +89,7 @@ function createAreaPlace(
   gazetteer: Gazetteer,
   level = Infinity,
 ): NewPlace {
-  const location = gazetteer.locate(position, tags);
+  const location = gazetteer.getLocation(position, tags);
   // The town at the centre of a county or state is not its parent.
   const isTownOrLarger = location.town === tags.name || level < MIN_MUNICIPALITY_LEVEL;
   return {

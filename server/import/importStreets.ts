@@ -58,14 +58,14 @@ function expandRange(houseNumber: string): string[] {
 }
 
 function listAddresses(parts: StreetPart[], streetId: number): Address[] {
-  const listed = parts.flatMap(({ lat, lon, houseNumber }) =>
+  const explicitAddresses = parts.flatMap(({ lat, lon, houseNumber }) =>
     (houseNumber?.split(/ ?[;,] ?/) ?? []).map((number) => ({ lat, lon, houseNumber: number })),
   );
-  const implied = listed.flatMap((address) =>
+  const rangeAddresses = explicitAddresses.flatMap((address) =>
     expandRange(address.houseNumber).map((houseNumber) => ({ ...address, houseNumber })),
   );
   // Later entries win, so a number that is mapped by itself replaces one implied by a range.
-  const addresses = [...implied, ...listed].map((address) => ({
+  const addresses = [...rangeAddresses, ...explicitAddresses].map((address) => ({
     ...address,
     streetId,
     key: getHouseNumberKey(splitWords(address.houseNumber)),

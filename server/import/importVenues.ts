@@ -3,7 +3,13 @@ import { normalizeName } from '../search/normalize';
 import type { Gazetteer } from './gazetteer';
 import { createKeywords } from './keywords';
 import { findNearestStreets, indexStreetSegments } from './nearestStreets';
-import { getDisplayName, getNames, getPublicCategories, getVenueImportance } from './osmTags';
+import {
+  getDisplayName,
+  getNames,
+  getPublicCategories,
+  getVenueImportance,
+  VENUE_IMPORTANCE,
+} from './osmTags';
 import type { NewPlace, PlaceWriter } from './placeTables';
 import { getDiagonalKm, getMainPart, getPosition } from './shapes';
 import { readElements, type StagedElement } from './stageElements';
@@ -19,7 +25,7 @@ function createVenue(
   gazetteer: Gazetteer,
 ): NewPlace {
   const position = getPosition(lines);
-  const location = gazetteer.locate(position, tags);
+  const location = gazetteer.getLocation(position, tags);
   const name = getDisplayName(tags) ?? null;
   const diagonalKm = getDiagonalKm(getMainPart(lines));
   const street = tags['addr:street'] ?? (diagonalKm < MIN_LARGE_AREA_KM ? nearestStreet : null);
@@ -43,6 +49,12 @@ function createVenue(
   };
 }
 
+/** Signs, stops and lifts are often named just after their town, and would repeat its result. */
+function isTownDuplicate({ name, town, district, importance, keywords }: NewPlace): boolean {
+  const isMinor = importance < VENUE_IMPORTANCE.ordinary && keywords.categories.length === 0;
+  return isMinor && (name === town || name === district);
+}
+
 export async function importVenues(
   client: ClientBase,
   writer: PlaceWriter,
@@ -54,8 +66,9 @@ export async function importVenues(
       client,
       elements.map(({ lines }) => getPosition(lines)),
     );
-    await writer.write(
-      elements.map((element, index) => createVenue(element, streets[index] ?? null, gazetteer)),
+    const venues = elements.map((element, index) =>
+      createVenue(element, streets[index] ?? null, gazetteer),
     );
+    await writer.write(venues.filter((venue) => !isTownDuplicate(venue)));
   }
 }

@@ -62,6 +62,10 @@ const MARKER_TAGS = new Set([
 const STREET_TYPES =
   /^(motorway|trunk|primary|secondary|tertiary|unclassified|residential|living_street|service|pedestrian|road|track|footway|path|cycleway)$/;
 
+export const VENUE_IMPORTANCE = { marker: 0, minor: 0.1, ordinary: 0.2, destination: 0.3 };
+const NOTABILITY_BONUS = 0.12;
+const DEFAULT_AREA_IMPORTANCE = 0.4;
+
 /** `radiusKm` is how far a settlement extends from its centre where no boundary says so. */
 export const SETTLEMENT_TYPES: Record<
   string,
@@ -78,9 +82,12 @@ export const SETTLEMENT_TYPES: Record<
 };
 
 /** Removes control characters, which PostgreSQL rejects (NUL) or which would break a label. */
-export function cleanTags(tags: Tags): Tags {
-  const cleanText = (text: string): string => text.replace(/[\p{Cc}\s]+/gu, ' ').trim();
-  const entries = Object.entries(tags).map(([key, value]) => [cleanText(key), cleanText(value)]);
+export function sanitizeTags(tags: Tags): Tags {
+  const sanitizeText = (text: string): string => text.replace(/[\p{Cc}\s]+/gu, ' ').trim();
+  const entries = Object.entries(tags).map(([key, value]) => [
+    sanitizeText(key),
+    sanitizeText(value),
+  ]);
   return Object.fromEntries(entries.filter(([, value]) => value !== ''));
 }
 
@@ -143,26 +150,26 @@ export function getPublicCategories(tags: Tags): string[] {
 export function getVenueImportance(tags: Tags): number | undefined {
   const categories = getPublicCategories(tags);
   if (getDisplayName(tags) === undefined) {
-    return categories.length > 0 ? 0.1 : undefined;
+    return categories.length > 0 ? VENUE_IMPORTANCE.minor : undefined;
   }
   if (hasAnyTag(tags, MARKER_TAGS)) {
-    return 0;
+    return VENUE_IMPORTANCE.marker;
   }
-  const notabilityBonus = tags.wikidata || tags.wikipedia ? 0.12 : 0;
+  const notabilityBonus = tags.wikidata || tags.wikipedia ? NOTABILITY_BONUS : 0;
   if (categories.some(isDestinationCategory) || tags.tourism === 'attraction') {
-    return 0.3 + notabilityBonus;
+    return VENUE_IMPORTANCE.destination + notabilityBonus;
   }
   if (categories.length > 0 || VENUE_KEYS.some((key) => key in tags)) {
-    return 0.2 + notabilityBonus;
+    return VENUE_IMPORTANCE.ordinary + notabilityBonus;
   }
   const isMinorVenue =
     MINOR_VENUE_KEYS.some((key) => key in tags) || hasAnyTag(tags, MINOR_VENUE_TAGS);
-  return isMinorVenue ? 0.1 + notabilityBonus : undefined;
+  return isMinorVenue ? VENUE_IMPORTANCE.minor + notabilityBonus : undefined;
 }
 
 /** Ten million inhabitants give the maximum of 1. */
 export function getSettlementImportance(tags: Tags): number {
   const population = Number.parseInt(tags.population?.replace(/[\s,.']/g, '') ?? '', 10) || 1;
-  const typeImportance = SETTLEMENT_TYPES[tags.place ?? '']?.importance ?? 0.4;
+  const typeImportance = SETTLEMENT_TYPES[tags.place ?? '']?.importance ?? DEFAULT_AREA_IMPORTANCE;
   return Math.min(1, Math.max(typeImportance, Math.log10(population) / 7));
 }

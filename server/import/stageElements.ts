@@ -1,7 +1,7 @@
 import type { ClientBase } from 'pg';
 import { removeDuplicates } from '../collections';
 import { insertRows, readBatches } from './batches';
-import { cleanTags, getVenueImportance, isBoundary, isSettlement, isStreet } from './osmTags';
+import { sanitizeTags, getVenueImportance, isBoundary, isSettlement, isStreet } from './osmTags';
 import type { OsmElement, Tags } from './readPbf';
 import type { Line } from './shapes';
 
@@ -55,7 +55,7 @@ function listStreetMembers(element: OsmElement): { id: string; street: string }[
   if (element.type !== 'relation' || element.tags?.type !== 'associatedStreet') {
     return [];
   }
-  const street = cleanTags(element.tags).name;
+  const street = sanitizeTags(element.tags).name;
   return street ? element.members.map(({ type, ref }) => ({ id: `${type}/${ref}`, street })) : [];
 }
 
@@ -76,7 +76,7 @@ async function stageBlock(client: ClientBase, block: OsmElement[]): Promise<void
     ways.map(({ id, refs }) => ({ id, node_ids: refs })),
   );
   const elements = block.flatMap((element) => {
-    const tags = element.tags && cleanTags(element.tags);
+    const tags = element.tags && sanitizeTags(element.tags);
     const role = tags && getRole(element, tags);
     return role
       ? [{ id: `${element.type}/${element.id}`, role, tags, ...getGeometryColumns(element) }]

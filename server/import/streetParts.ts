@@ -24,7 +24,7 @@ function createStreetPart(
   const name = (isWay ? tags.name : getAddressStreet(tags)) ?? '';
   return {
     ...position,
-    ...gazetteer.locate(position, tags),
+    ...gazetteer.getLocation(position, tags),
     name,
     names: isWay ? getNames(tags) : [normalizeName(name)],
     houseNumber: isWay ? undefined : tags['addr:housenumber'],

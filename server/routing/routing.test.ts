@@ -6,10 +6,18 @@ import { EXAMPLETOWN, MUELLERDORF } from '../testing/testApp';
 
 const server = createSharedTestApp();
 
-test('returns only the time and length of a route', async () => {
+test('returns only the summary without includeShape', async () => {
   const { trip } = (await server.route(EXAMPLETOWN, MUELLERDORF)).json();
   assert.deepEqual(Object.keys(trip), ['summary']);
+});
+
+test('returns the length in kilometres', async () => {
+  const { trip } = (await server.route(EXAMPLETOWN, MUELLERDORF)).json();
   assert.equal(trip.summary.length.toFixed(1), '7.9');
+});
+
+test('returns the time in seconds', async () => {
+  const { trip } = (await server.route(EXAMPLETOWN, MUELLERDORF)).json();
   // 0.8 km at 50 km/h and 7.1 km at 80 km/h take 375 s, before delays at junctions.
   assert.ok(trip.summary.time > 370 && trip.summary.time < 450, `time is ${trip.summary.time}`);
 });

@@ -45,7 +45,7 @@ function listEdits(word: string): string[] {
 }
 
 /** The words that the map does not contain or, if it contains them all, every word. */
-async function findSuspectWords(pool: Pool, words: string[]): Promise<string[]> {
+async function findWordsToCorrect(pool: Pool, words: string[]): Promise<string[]> {
   if (words.length <= 1) {
     return words;
   }
@@ -86,12 +86,14 @@ export async function findCorrections(
     .filter(([index, word]) => requiredIndexes.includes(index) && !/\d/.test(word))
     .filter(([, { length }]) => length >= MIN_WORD_LENGTH && length <= MAX_WORD_LENGTH)
     .slice(0, MAX_CORRECTED_WORD_COUNT);
-  const suspectWords = await findSuspectWords(
+  const wordsToCorrect = await findWordsToCorrect(
     pool,
     correctableWords.map(([, word]) => word),
   );
   const tokens: Token[] = [];
-  for (const [index, word] of correctableWords.filter(([, word]) => suspectWords.includes(word))) {
+  for (const [index, word] of correctableWords.filter(([, word]) =>
+    wordsToCorrect.includes(word),
+  )) {
     const correction = { start: index, end: index + 1, isCorrection: true };
     const edits = listEdits(word);
     const allowsPrefix =

@@ -1,4 +1,8 @@
-import { searchResponseSchema, type SearchResponse } from '@child-travel-time/contract/search';
+import {
+  createFocusParameters,
+  searchResponseSchema,
+  type SearchResponse,
+} from '@child-travel-time/contract/search';
 import { ApiError } from '../apiError';
 import { ENGINE_TIMEOUT_MS, type SearchEngine, type SearchRequest } from '../engineTypes';
 import { assertSuccess } from '../upstream';
@@ -9,7 +13,7 @@ export function createPeliasSearch(baseUrl: string): SearchEngine {
     const parameters = new URLSearchParams({
       text,
       size: String(size),
-      ...(focus && { 'focus.point.lat': String(focus.lat), 'focus.point.lon': String(focus.lon) }),
+      ...createFocusParameters(focus),
     });
     const response = await fetch(`${baseUrl}/v1/autocomplete?${parameters}`, {
       signal: AbortSignal.timeout(ENGINE_TIMEOUT_MS),

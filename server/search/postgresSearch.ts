@@ -8,8 +8,8 @@ import { formatResults } from './formatResults';
 import { parseQuery, type Query } from './parseQuery';
 import { rankCandidates, type RankedCandidate } from './rankCandidates';
 
-const MIN_CONVINCING_SCORE = -0.7;
-const MAX_CONVINCING_COST = 0.7;
+const MIN_ACCEPTED_SCORE = -0.7;
+const MAX_ACCEPTED_COST = 0.7;
 const MIN_AMBIGUOUS_WORD_LENGTH = 5;
 const MIN_LONG_QUERY_WORD_COUNT = 4;
 const MAX_RELAXED_WORD_COUNT = 10;
@@ -27,12 +27,14 @@ function listRelaxedIndexSets({ requiredIndexes }: Query): number[][] {
 }
 
 /** A mistyped word can match a poor or distant name by accident. Several words rarely do. */
-function isTypoLikely({ words }: Query, bestLiteral: RankedCandidate | undefined): boolean {
-  if (!bestLiteral || bestLiteral.match.cost > MAX_CONVINCING_COST) {
+function isTypoLikely({ words }: Query, bestLiteralMatch: RankedCandidate | undefined): boolean {
+  if (!bestLiteralMatch || bestLiteralMatch.match.cost > MAX_ACCEPTED_COST) {
     return true;
   }
   const isOneLongWord = words.length === 1 && words.join('').length >= MIN_AMBIGUOUS_WORD_LENGTH;
-  return isOneLongWord && !bestLiteral.match.isExact && bestLiteral.score < MIN_CONVINCING_SCORE;
+  return (
+    isOneLongWord && !bestLiteralMatch.match.isExact && bestLiteralMatch.score < MIN_ACCEPTED_SCORE
+  );
 }
 
 /** Searches for the text as typed, then with typos corrected, then with a word left out. */

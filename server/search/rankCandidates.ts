@@ -9,6 +9,9 @@ export const IMPORTANCE_WEIGHT = 1;
 export const DISTANCE_WEIGHT = 0.16;
 export const DISTANCE_SCALE_KM = 2;
 
+// A category that was typed correctly outranks every name; one with a typo competes with names.
+const CATEGORY_RELEVANCE = { literal: IMPORTANCE_WEIGHT, corrected: 0.5 - CORRECTION_COST };
+
 export interface RankedCandidate {
   candidate: Candidate;
   match: TextMatch;
@@ -37,15 +40,11 @@ export function rankCandidates(
       // A query for a category asks for the nearest members, whatever their names and importance.
       const relevance =
         categoryToken && candidate.keywords.categories.includes(categoryToken.phrase.category)
-          ? getCategoryRelevance(categoryToken.isCorrection)
+          ? CATEGORY_RELEVANCE[categoryToken.isCorrection ? 'corrected' : 'literal']
           : IMPORTANCE_WEIGHT * candidate.importance - match.cost;
       return [{ candidate, match, score: relevance - getDistanceCost(candidate, focus) }];
     })
     .sort(
       (first, second) => second.score - first.score || first.candidate.id - second.candidate.id,
     );
-}
-
-function getCategoryRelevance(isCorrection: boolean): number {
-  return isCorrection ? 0.5 - CORRECTION_COST : IMPORTANCE_WEIGHT;
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import type { SearchResponse } from '@child-travel-time/contract/search';
 import { createSharedTestApp } from '../testing/sharedTestApp';
 import { MUELLERDORF } from '../testing/testApp';
 
@@ -87,12 +88,23 @@ test('ranks the nearer of two places with one name first', async () => {
   ]);
 });
 
-test('lists public members of a category by distance, under distinct labels', async () => {
-  assert.deepEqual(await server.searchLabels('playground'), [
-    'Playground, Church Lane, Exampletown',
+test('lists the members of a category by distance, named or not', async () => {
+  const { features } = (await server.search('playground')).json<SearchResponse>();
+  assert.deepEqual(
+    features.map(({ geometry }) => geometry.coordinates),
+    [
+      [-20.0004, 45.002],
+      [-20.0004, 45.009],
+      [-19.9004, 45.003],
+    ],
+  );
+});
+
+test('numbers the second unnamed member of a category on one street', async () => {
+  assert.equal(
+    (await server.searchLabels('playground'))[1],
     'Playground (2), Church Lane, Exampletown',
-    'Piratenschiff, Bahnhofstraße, Müllerdorf',
-  ]);
+  );
 });
 
 test('lists a distant city that is typed exactly', async () => {
@@ -101,6 +113,17 @@ test('lists a distant city that is typed exactly', async () => {
 
 test('merges a venue that is mapped as a point and as an area', async () => {
   assert.deepEqual(await server.searchLabels('Seaside Zoo'), [ZOO]);
+});
+
+test('omits a sign that is named after its town', async () => {
+  assert.deepEqual(await server.searchLabels('Exampletown'), ['Exampletown']);
+});
+
+test('lists a station that is named after its town', async () => {
+  assert.deepEqual(await server.searchLabels('Müllerdorf'), [
+    'Müllerdorf',
+    'Müllerdorf, Bahnhofstraße',
+  ]);
 });
 
 test('searches without a focus', async () => {

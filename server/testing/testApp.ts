@@ -1,7 +1,11 @@
 import { join } from 'node:path';
 import type { Coordinates } from '@child-travel-time/contract/coordinates';
 import { ROUTE_PATH } from '@child-travel-time/contract/route';
-import { SEARCH_PATH, type SearchResponse } from '@child-travel-time/contract/search';
+import {
+  createFocusParameters,
+  SEARCH_PATH,
+  type SearchResponse,
+} from '@child-travel-time/contract/search';
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 import { parseConfig } from '../config';
 import { openEngines } from '../engines';
@@ -45,11 +49,8 @@ export async function createTestApp(environment: NodeJS.ProcessEnv): Promise<Tes
   });
 
   const search: TestApp['search'] = (text, focus = EXAMPLETOWN) => {
-    const focusQuery = focus && {
-      'focus.point.lat': `${focus.lat}`,
-      'focus.point.lon': `${focus.lon}`,
-    };
-    return app.inject(`${SEARCH_PATH}?${new URLSearchParams({ text, ...focusQuery })}`);
+    const parameters = new URLSearchParams({ text, ...createFocusParameters(focus) });
+    return app.inject(`${SEARCH_PATH}?${parameters}`);
   };
   return {
     app,

@@ -1,3 +1,4 @@
+import { removeDuplicates } from '../../collections';
 import { getNameKey } from '../normalize';
 import { LANGUAGES } from './categoryDefinition';
 import { DESTINATION_CATEGORIES } from './destinationCategories';
@@ -37,7 +38,7 @@ export function getCategories(tags: Record<string, string>): string[] {
   const matchingRules = tagRules.filter(({ conditions }) =>
     conditions.every(([key, value]) => tags[key] === value),
   );
-  return [...new Set(matchingRules.map(({ category }) => category))];
+  return removeDuplicates(matchingRules.map(({ category }) => category));
 }
 
 export function isDestinationCategory(category: string): boolean {
