@@ -4,6 +4,7 @@ import {
   type RouteRequest,
 } from '@child-travel-time/contract/route';
 import {
+  createFocusParameters,
   MAX_RESULT_COUNT,
   SEARCH_PATH,
   searchResponseSchema,
@@ -45,10 +46,7 @@ export function createHttpPlaceService({ baseUrl, apiKey }: BackendConfig): Plac
       const parameters = new URLSearchParams({
         text: query,
         size: String(MAX_RESULT_COUNT),
-        ...(focus && {
-          'focus.point.lat': String(focus.lat),
-          'focus.point.lon': String(focus.lon),
-        }),
+        ...createFocusParameters(focus),
       });
       return searchResponseSchema.parse(await fetchJson(`${SEARCH_PATH}?${parameters}`, signal));
     },
