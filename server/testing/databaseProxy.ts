@@ -22,10 +22,14 @@ export async function startDatabaseProxy({
     pipeline(socket, connect(target), socket, () => {});
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
+  // A test that fails before it can stop the proxy must not keep the process alive.
+  server.unref();
   const proxyPort = (server.address() as AddressInfo).port;
   const databaseUrl = new URL(environment.DATABASE_URL);
-  databaseUrl.searchParams.set('host', '127.0.0.1');
-  databaseUrl.searchParams.set('port', String(proxyPort));
+  databaseUrl.host = `127.0.0.1:${proxyPort}`;
+  // These parameters would override the URL's own host and port.
+  databaseUrl.searchParams.delete('host');
+  databaseUrl.searchParams.delete('port');
 
   return {
     databaseUrl: databaseUrl.href,
